@@ -1,0 +1,54 @@
+"""Engine creation and the per-request transaction."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 10
+
+
+def build_driver_url(database_url: str, driver: str) -> URL:
+    return make_url(database_url).set(drivername=f"postgresql+{driver}")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url, "asyncpg"),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Bound parameters contain entry text, which must not appear in exception messages.
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
+        yield session
+
+
+@asynccontextmanager
+async def begin_standalone_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Run one transaction on a temporary engine, for commands and background tasks."""
+    engine = create_database_engine(database_url)
+    try:
+        async with begin_transaction(engine) as session:
+            yield session
+    finally:
+        await engine.dispose()
+
+
+async def begin_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    async with begin_transaction(request.app.state.engine) as session:
+        yield session
+
+
+# scope="function" commits before the response is sent. With the default scope a failed commit
+# would still return 200, and the app would remove an unsaved entry from its outbox.
+DatabaseSession = Annotated[AsyncSession, Depends(begin_request_transaction, scope="function")]

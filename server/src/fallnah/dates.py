@@ -1,0 +1,32 @@
+"""Calendar helpers. A month is a `YYYY-MM` string."""
+
+import calendar
+import datetime as dt
+from zoneinfo import ZoneInfo
+
+
+def get_current_instant() -> dt.datetime:
+    return dt.datetime.now(dt.UTC)
+
+
+def get_current_date(timezone: str) -> dt.date:
+    return dt.datetime.now(ZoneInfo(timezone)).date()
+
+
+def get_start_of_day(day: dt.date, timezone: str) -> dt.datetime:
+    return dt.datetime.combine(day, dt.time.min, ZoneInfo(timezone))
+
+
+def get_month_bounds(month: str) -> tuple[dt.date, dt.date]:
+    """Return the first and the last day of month."""
+    first_day = dt.date.fromisoformat(f"{month}-01")
+    _, day_count = calendar.monthrange(first_day.year, first_day.month)
+    return first_day, first_day.replace(day=day_count)
+
+
+def get_previous_month_start(day: dt.date) -> dt.date:
+    return (day.replace(day=1) - dt.timedelta(days=1)).replace(day=1)
+
+
+def format_month(day: dt.date) -> str:
+    return f"{day:%Y-%m}"

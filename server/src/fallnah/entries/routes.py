@@ -1,0 +1,59 @@
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from fallnah.access.authorization import authorize_case
+from fallnah.auth.dependencies import CurrentCaller
+from fallnah.database import DatabaseSession
+from fallnah.entries import queries, service
+from fallnah.entries.schemas import (
+    EntryConflictResponse,
+    EntryHistoryResponse,
+    EntryPage,
+    EntryRequest,
+    EntryResponse,
+)
+from fallnah.schemas import Version
+
+router = APIRouter(tags=["entries"])
+
+CONFLICT_RESPONSE: dict[int | str, dict[str, Any]] = {409: {"model": EntryConflictResponse}}
+
+
+@router.put("/entries/{entry_id}", responses=CONFLICT_RESPONSE)
+async def save_entry(
+    entry_id: UUID, body: EntryRequest, session: DatabaseSession, caller: CurrentCaller
+) -> EntryResponse:
+    case = await authorize_case(session, caller, body.case_id, "edit")
+    return await service.save_entry(session, case, entry_id, body)
+
+
+@router.delete("/entries/{entry_id}", responses=CONFLICT_RESPONSE)
+async def delete_entry(
+    entry_id: UUID, version: Version, session: DatabaseSession, caller: CurrentCaller
+) -> EntryResponse:
+    case_id = await queries.get_entry_case_id(session, caller, entry_id)
+    case = await authorize_case(session, caller, case_id, "edit")
+    return await service.delete_entry(session, case, entry_id, version)
+
+
+@router.get("/entries/{entry_id}/history")
+async def get_entry_history(
+    entry_id: UUID, session: DatabaseSession, caller: CurrentCaller
+) -> EntryHistoryResponse:
+    case_id = await queries.get_entry_case_id(session, caller, entry_id)
+    case = await authorize_case(session, caller, case_id, "view")
+    return await queries.get_entry_history(session, case, entry_id)
+
+
+@router.get("/cases/{case_id}/entries")
+async def list_entries(
+    case_id: UUID,
+    session: DatabaseSession,
+    caller: CurrentCaller,
+    cursor: str | None = None,
+    goal_id: Annotated[UUID | None, Query(alias="goalId")] = None,
+) -> EntryPage:
+    case = await authorize_case(session, caller, case_id, "view")
+    return await queries.list_entries(session, case, cursor, goal_id)

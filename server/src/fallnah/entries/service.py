@@ -1,0 +1,172 @@
+"""Versioned, idempotent writes. The app repeats a request until it has seen the response."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import exists, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fallnah.access.authorization import AuthorizedCase, authorize_case, require_active_case
+from fallnah.access.caller import Caller
+from fallnah.dates import get_current_date, get_current_instant
+from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
+from fallnah.entries.schemas import EntryRequest, EntryResponse, EntryRevisionResponse
+from fallnah.errors import NoAccessError, RuleViolationError, VersionConflictError
+from fallnah.models.appointments import Appointment
+from fallnah.models.attachments import Attachment
+from fallnah.models.cases import Case, Goal
+from fallnah.models.entries import Entry, EntryRevision
+
+ColumnValues = Mapping[str, object]
+
+
+async def save_entry(
+    session: AsyncSession, case: AuthorizedCase, entry_id: UUID, request: EntryRequest
+) -> EntryResponse:
+    await validate_request(session, case, request)
+    values = request.model_dump(exclude={"version"}) | {"deleted": False}
+    if case.status == "active":
+        created_entry = await insert_entry(session, case.caller, entry_id, request.version, values)
+        if created_entry:
+            return created_entry
+
+    entry = await lock_editable_entry(session, case.caller, entry_id)
+    if entry is None:
+        require_active_case(case)
+        raise NoAccessError(f"no access to entryId {entry_id}")
+    changes_case = entry.case_id != case.id
+    if changes_case:
+        await authorize_case(session, case.caller, entry.case_id, "edit")
+    if await is_replay(session, case.caller, entry, request.version, values):
+        return entry
+    require_current_unlocked_version(entry, request.version)
+    if changes_case or entry.deleted:
+        require_active_case(case)
+    if changes_case:
+        await session.execute(
+            update(Attachment).where(Attachment.entry_id == entry_id).values(case_id=case.id)
+        )
+    return await write_next_version(session, case.caller, entry, values)
+
+
+async def delete_entry(
+    session: AsyncSession, case: AuthorizedCase, entry_id: UUID, base_version: int
+) -> EntryResponse:
+    entry = await lock_editable_entry(session, case.caller, entry_id)
+    if entry is None or entry.case_id != case.id:
+        raise NoAccessError(f"no access to entryId {entry_id}")
+    values = {"deleted": True}
+    if entry.deleted or await is_replay(session, case.caller, entry, base_version, values):
+        return entry
+    require_current_unlocked_version(entry, base_version)
+    return await write_next_version(session, case.caller, entry, values)
+
+
+async def validate_request(
+    session: AsyncSession, case: AuthorizedCase, request: EntryRequest
+) -> None:
+    today = get_current_date(case.caller.timezone)
+    if request.date > today:
+        message = f"date must not be after {today}, got {request.date}"
+        raise RuleViolationError("future_date", message)
+    if request.appointment_id:
+        await require_case_reference(session, case, Appointment, request.appointment_id)
+    if request.goal_id:
+        await require_case_reference(session, case, Goal, request.goal_id)
+
+
+async def require_case_reference(
+    session: AsyncSession, case: AuthorizedCase, model: type[Appointment | Goal], row_id: UUID
+) -> None:
+    if not await session.scalar(
+        select(exists().where(model.id == row_id, model.case_id == case.id))
+    ):
+        message = f"{model.__name__.lower()}Id {row_id} does not belong to caseId {case.id}"
+        raise RuleViolationError("invalid_reference", message)
+
+
+def build_version_values(caller: Caller, base_version: int) -> ColumnValues:
+    return {
+        "version": base_version + 1,
+        "updated_at": get_current_instant(),
+        "updated_by_id": caller.id,
+    }
+
+
+async def insert_entry(
+    session: AsyncSession, caller: Caller, entry_id: UUID, base_version: int, values: ColumnValues
+) -> EntryResponse | None:
+    """Create the entry, or return None if entry_id exists.
+
+    Any base_version is accepted: after a database restore, a phone can hold the only copy of an
+    entry that the server once had.
+    """
+    result = await session.execute(
+        insert(Entry)
+        .values(
+            id=entry_id, worker_id=caller.id, **values, **build_version_values(caller, base_version)
+        )
+        .on_conflict_do_nothing(index_elements=[Entry.id])
+        .returning(*ENTRY_RESPONSE_COLUMNS)
+    )
+    row = result.mappings().one_or_none()
+    return EntryResponse(**row) if row else None
+
+
+async def lock_editable_entry(
+    session: AsyncSession, caller: Caller, entry_id: UUID
+) -> EntryResponse | None:
+    """Take the row lock of an entry, deleted or not, if caller is its author or a manager."""
+    may_edit = Case.org_id == caller.org_id if caller.is_manager else Entry.worker_id == caller.id
+    result = await session.execute(
+        select(*ENTRY_RESPONSE_COLUMNS)
+        .join_from(Entry, Case)
+        .where(Entry.id == entry_id, may_edit)
+        .with_for_update(of=Entry)
+    )
+    row = result.mappings().one_or_none()
+    return EntryResponse(**row) if row else None
+
+
+async def is_replay(
+    session: AsyncSession,
+    caller: Caller,
+    entry: EntryResponse,
+    base_version: int,
+    values: ColumnValues,
+) -> bool:
+    """Return whether caller already produced the version after base_version with these values."""
+    if base_version >= entry.version:
+        return False
+    revision = (
+        entry
+        if entry.version == base_version + 1
+        else await session.get(EntryRevision, (entry.id, base_version + 1))
+    )
+    return (
+        revision is not None
+        and revision.updated_by_id == caller.id
+        and all(getattr(revision, column) == value for column, value in values.items())
+    )
+
+
+def require_current_unlocked_version(entry: EntryResponse, base_version: int) -> None:
+    if entry.lock_reason:
+        raise RuleViolationError("entry_locked", f"entryId {entry.id} is {entry.lock_reason}")
+    if base_version != entry.version:
+        raise VersionConflictError(base_version, entry.version, entry)
+
+
+async def write_next_version(
+    session: AsyncSession, caller: Caller, entry: EntryResponse, values: ColumnValues
+) -> EntryResponse:
+    revision_values = entry.model_dump(include=set(EntryRevisionResponse.model_fields))
+    await session.execute(insert(EntryRevision).values(entry_id=entry.id, **revision_values))
+    result = await session.execute(
+        update(Entry)
+        .where(Entry.id == entry.id)
+        .values(**values, **build_version_values(caller, entry.version))
+        .returning(*ENTRY_RESPONSE_COLUMNS)
+    )
+    return EntryResponse(**result.mappings().one())

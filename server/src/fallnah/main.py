@@ -1,0 +1,88 @@
+"""Application factory: `uvicorn --factory fallnah.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import APIRouter, Depends, FastAPI
+from sqlalchemy import select
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.middleware.gzip import GZipMiddleware
+
+from fallnah.appointments import routes as appointment_routes
+from fallnah.attachments import routes as attachment_routes
+from fallnah.auth import routes as auth_routes
+from fallnah.auth.dependencies import get_caller
+from fallnah.billing import routes as billing_routes
+from fallnah.cases import routes as case_routes
+from fallnah.config import Settings
+from fallnah.database import DatabaseSession, create_database_engine
+from fallnah.entries import routes as entry_routes
+from fallnah.error_handlers import register_error_handlers
+from fallnah.middleware import NoStoreMiddleware
+from fallnah.organisations import routes as organisation_routes
+from fallnah.schemas import ErrorResponse
+from fallnah.service_records import routes as service_record_routes
+from fallnah.sync import live_routes
+from fallnah.sync import routes as sync_routes
+from fallnah.team import routes as team_routes
+from fallnah.time_tracking import routes as time_tracking_routes
+
+MAX_BODY_BYTES = 16 * 1024 * 1024
+
+AUTHENTICATED_ROUTERS = [
+    entry_routes.router,
+    sync_routes.router,
+    appointment_routes.router,
+    case_routes.router,
+    attachment_routes.router,
+    service_record_routes.router,
+    time_tracking_routes.router,
+    team_routes.router,
+    organisation_routes.router,
+    billing_routes.router,
+    auth_routes.router,
+]
+
+
+async def check_health(session: DatabaseSession) -> dict[str, str]:
+    await session.execute(select(1))
+    return {"status": "ok"}
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.engine = create_database_engine(app.state.settings.database_url)
+    yield
+    await app.state.engine.dispose()
+
+
+def build_api() -> FastAPI:
+    """Return the routes and middleware without settings, which suffices for the OpenAPI file."""
+    app = FastAPI(
+        title="Fallnah API",
+        version=version("fallnah"),
+        lifespan=lifespan,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+    )
+    authenticated_router = APIRouter(dependencies=[Depends(get_caller)])
+    for router in AUTHENTICATED_ROUTERS:
+        authenticated_router.include_router(router)
+    app.include_router(authenticated_router)
+    app.include_router(auth_routes.public_router)
+    app.include_router(live_routes.router)
+    app.add_api_route("/health", check_health, tags=["operation"])
+
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(NoStoreMiddleware)
+    register_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    app = build_api()
+    app.state.settings = settings or Settings()
+    return app

@@ -1,0 +1,429 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organisations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "BB",
+                "BE",
+                "BW",
+                "BY",
+                "HB",
+                "HE",
+                "HH",
+                "MV",
+                "NI",
+                "NW",
+                "RP",
+                "SH",
+                "SL",
+                "SN",
+                "ST",
+                "TH",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("weekly_break_rule_minutes", sa.Integer(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("tax_number", sa.Text(), nullable=True),
+        sa.Column("iban", sa.Text(), nullable=True),
+        sa.Column("vat_exemption_note", sa.Text(), nullable=False),
+        sa.Column("payment_term_days", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
+    )
+    op.create_table(
+        "sites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("qr_token", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_sites_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
+        sa.UniqueConstraint("qr_token", name=op.f("uq_sites_qr_token")),
+    )
+    op.create_index(op.f("ix_sites_org_id"), "sites", ["org_id"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("worker", "manager", "admin", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("hourly_rate_cents", sa.Integer(), nullable=True),
+        sa.Column("first_signed_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deactivated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("storage_key_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_users_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(op.f("ix_users_org_id"), "users", ["org_id"], unique=False)
+    op.create_table(
+        "welfare_offices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_welfare_offices_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_welfare_offices")),
+    )
+    op.create_index(op.f("ix_welfare_offices_org_id"), "welfare_offices", ["org_id"], unique=False)
+    op.create_table(
+        "cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("client_ref", sa.Text(), nullable=False),
+        sa.Column(
+            "help_type",
+            sa.Enum(
+                "sgb8_16",
+                "sgb8_18",
+                "sgb8_20",
+                "sgb8_27",
+                "sgb8_28",
+                "sgb8_29",
+                "sgb8_30",
+                "sgb8_31",
+                "sgb8_35",
+                "sgb8_35a",
+                "sgb8_41",
+                "sgb8_41a",
+                "sgb9_78",
+                "sgb11_45a",
+                "other",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("welfare_office_id", sa.Uuid(), nullable=False),
+        sa.Column("case_lead_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "closed", "archived", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["case_lead_id"], ["users.id"], name=op.f("fk_cases_case_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_cases_org_id")),
+        sa.ForeignKeyConstraint(
+            ["welfare_office_id"], ["welfare_offices.id"], name=op.f("fk_cases_welfare_office_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cases")),
+    )
+    op.create_index(op.f("ix_cases_case_lead_id"), "cases", ["case_lead_id"], unique=False)
+    op.create_index(op.f("ix_cases_org_id"), "cases", ["org_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "access_log",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum("view", "edit", "export", "sync", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_access_log_case_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_access_log_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_access_log")),
+    )
+    op.create_index(op.f("ix_access_log_case_id_at"), "access_log", ["case_id", "at"], unique=False)
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column(
+            "cancellation",
+            sa.Enum("cancelled", "notMet", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_appointments_case_id")),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_appointments_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_case_id_start"), "appointments", ["case_id", "start"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_worker_id_start"),
+        "appointments",
+        ["worker_id", "start"],
+        unique=False,
+    )
+    op.create_table(
+        "approval_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("granted_minutes_per_month", sa.Integer(), nullable=False),
+        sa.Column("rate_cents", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["cases.id"], name=op.f("fk_approval_periods_case_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_periods")),
+    )
+    op.create_index(
+        op.f("ix_approval_periods_case_id"), "approval_periods", ["case_id"], unique=False
+    )
+    op.create_table(
+        "case_assignments",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["cases.id"], name=op.f("fk_case_assignments_case_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_case_assignments_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("case_id", "worker_id", name=op.f("pk_case_assignments")),
+    )
+    op.create_index(
+        op.f("ix_case_assignments_worker_id"), "case_assignments", ["worker_id"], unique=False
+    )
+    op.create_table(
+        "goals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("achieved", sa.Boolean(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_goals_case_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_goals")),
+    )
+    op.create_index(op.f("ix_goals_case_id"), "goals", ["case_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revokes_sessions_on_use", sa.Boolean(), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_id", sa.Text(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_invites_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invites_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index(op.f("ix_invites_session_id"), "invites", ["session_id"], unique=False)
+    op.create_index(op.f("ix_invites_user_id"), "invites", ["user_id"], unique=False)
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "issued", "partPaid", "paid", "cancelled", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("pdf_file_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_invoices_case_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_invoices_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("pdf_file_key", name=op.f("uq_invoices_pdf_file_key")),
+    )
+    op.create_index(op.f("ix_invoices_case_id"), "invoices", ["case_id"], unique=False)
+    op.create_table(
+        "service_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("total_minutes", sa.Integer(), nullable=False),
+        sa.Column("signature_file_key", sa.Uuid(), nullable=False),
+        sa.Column("pdf_file_key", sa.Uuid(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_service_records_case_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_records")),
+        sa.UniqueConstraint("pdf_file_key", name=op.f("uq_service_records_pdf_file_key")),
+        sa.UniqueConstraint(
+            "signature_file_key", name=op.f("uq_service_records_signature_file_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_service_records_case_id"), "service_records", ["case_id"], unique=False
+    )
+    op.create_table(
+        "entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("service_record_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("goal_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("confidential", sa.Boolean(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "duration_minutes BETWEEN 15 AND 720 AND mod(duration_minutes, 15) = 0",
+            name=op.f("ck_entries_duration"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_entries_appointment_id")
+        ),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_entries_case_id")),
+        sa.ForeignKeyConstraint(["goal_id"], ["goals.id"], name=op.f("fk_entries_goal_id")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_entries_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_record_id"], ["service_records.id"], name=op.f("fk_entries_service_record_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by_id"], ["users.id"], name=op.f("fk_entries_updated_by_id")
+        ),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_entries_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entries")),
+    )
+    op.create_index(
+        op.f("ix_entries_appointment_id"),
+        "entries",
+        ["appointment_id"],
+        unique=False,
+        postgresql_where="appointment_id IS NOT NULL AND NOT deleted",
+    )
+    op.create_index(
+        op.f("ix_entries_case_id_date_start_time_id"),
+        "entries",
+        ["case_id", "date", "start_time", "id"],
+        unique=False,
+        postgresql_include=["duration_minutes"],
+        postgresql_where="NOT deleted",
+    )
+    op.create_index(
+        op.f("ix_entries_invoice_id"),
+        "entries",
+        ["invoice_id"],
+        unique=False,
+        postgresql_where="invoice_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_entries_service_record_id"),
+        "entries",
+        ["service_record_id"],
+        unique=False,
+        postgresql_where="service_record_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_entries_worker_id_date"),
+        "entries",
+        ["worker_id", "date"],
+        unique=False,
+        postgresql_include=["case_id", "duration_minutes"],
+        postgresql_where="NOT deleted",
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("photo", "document", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_attachments_case_id")),
+        sa.ForeignKeyConstraint(["entry_id"], ["entries.id"], name=op.f("fk_attachments_entry_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+        sa.UniqueConstraint("file_key", name=op.f("uq_attachments_file_key")),
+    )
+    op.create_index(op.f("ix_attachments_case_id"), "attachments", ["case_id"], unique=False)
+    op.create_index(op.f("ix_attachments_entry_id"), "attachments", ["entry_id"], unique=False)
+    op.create_table(
+        "entry_revisions",
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("goal_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("confidential", sa.Boolean(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_entry_revisions_appointment_id")
+        ),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_entry_revisions_case_id")),
+        sa.ForeignKeyConstraint(
+            ["entry_id"], ["entries.id"], name=op.f("fk_entry_revisions_entry_id")
+        ),
+        sa.ForeignKeyConstraint(["goal_id"], ["goals.id"], name=op.f("fk_entry_revisions_goal_id")),
+        sa.ForeignKeyConstraint(
+            ["updated_by_id"], ["users.id"], name=op.f("fk_entry_revisions_updated_by_id")
+        ),
+        sa.PrimaryKeyConstraint("entry_id", "version", name=op.f("pk_entry_revisions")),
+    )
