@@ -1,0 +1,1 @@
+"""Development tooling. The `fallnah` package does not depend on it."""
