@@ -2,7 +2,18 @@
 
 import calendar
 import datetime as dt
+from dataclasses import dataclass
 from zoneinfo import ZoneInfo
+
+ONE_DAY = dt.timedelta(days=1)
+
+
+@dataclass(frozen=True, slots=True)
+class Interval:
+    """A span of time. `end` is None until it has ended."""
+
+    start: dt.datetime
+    end: dt.datetime | None
 
 
 def get_current_instant() -> dt.datetime:
@@ -11,6 +22,15 @@ def get_current_instant() -> dt.datetime:
 
 def get_current_date(timezone: str) -> dt.date:
     return dt.datetime.now(ZoneInfo(timezone)).date()
+
+
+def get_local_date(instant: dt.datetime, timezone: str) -> dt.date:
+    return instant.astimezone(ZoneInfo(timezone)).date()
+
+
+def list_days(first_day: dt.date, last_day: dt.date) -> list[dt.date]:
+    """Return the days from first_day through last_day."""
+    return [first_day + index * ONE_DAY for index in range((last_day - first_day).days + 1)]
 
 
 def get_start_of_day(day: dt.date, timezone: str) -> dt.datetime:

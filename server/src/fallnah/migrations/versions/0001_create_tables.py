@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -54,6 +55,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_sites_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
         sa.UniqueConstraint("qr_token", name=op.f("uq_sites_qr_token")),
@@ -92,6 +94,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_welfare_offices")),
     )
     op.create_index(op.f("ix_welfare_offices_org_id"), "welfare_offices", ["org_id"], unique=False)
+    op.create_table(
+        "absences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("vacation", "sick", "other", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_absences_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_absences")),
+    )
+    op.create_index(
+        op.f("ix_absences_user_id_last_day"), "absences", ["user_id", "last_day"], unique=False
+    )
     op.create_table(
         "cases",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -140,6 +159,52 @@ def upgrade() -> None:
     op.create_index(op.f("ix_cases_case_lead_id"), "cases", ["case_lead_id"], unique=False)
     op.create_index(op.f("ix_cases_org_id"), "cases", ["org_id"], unique=False)
     op.create_table(
+        "clock_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("in", "out", "breakStart", "breakEnd", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("method", sa.Enum("qr", "location", native_enum=False, length=32), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_clock_events_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_clock_events_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_events")),
+    )
+    op.create_table(
+        "inactive_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("first_day", sa.Date(), nullable=False),
+        sa.Column("last_day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_inactive_periods_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inactive_periods")),
+    )
+    op.create_index(
+        op.f("ix_inactive_periods_user_id"), "inactive_periods", ["user_id"], unique=False
+    )
+    op.create_table(
+        "site_revisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("qr_token", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_site_revisions_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site_revisions")),
+    )
+    op.create_index(op.f("ix_site_revisions_site_id"), "site_revisions", ["site_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -148,6 +213,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "work_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("breaks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("method", sa.Enum("qr", "location", native_enum=False, length=32), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("corrected", sa.Boolean(), nullable=False),
+        sa.Column("removed", sa.Boolean(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("worked_minutes", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_work_sessions_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_work_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_sessions")),
+    )
+    op.create_index(
+        op.f("ix_work_sessions_user_id_date"), "work_sessions", ["user_id", "date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_work_sessions_user_id_end"), "work_sessions", ["user_id", "end"], unique=False
+    )
+    op.create_index(
+        op.f("ix_work_sessions_user_id_start"), "work_sessions", ["user_id", "start"], unique=False
+    )
+    op.create_table(
+        "work_targets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("valid_from", sa.Date(), nullable=True),
+        sa.Column("weekly_minutes", sa.Integer(), nullable=True),
+        sa.Column("workdays", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_work_targets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_targets")),
+    )
+    op.create_index(
+        op.f("ix_work_targets_user_id_valid_from"),
+        "work_targets",
+        ["user_id", "valid_from"],
+        unique=True,
+    )
     op.create_table(
         "access_log",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -298,6 +405,37 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_service_records_case_id"), "service_records", ["case_id"], unique=False
+    )
+    op.create_table(
+        "session_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("work_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("added", "changed", "removed", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("corrected_by_id", sa.Uuid(), nullable=False),
+        sa.Column("corrected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_breaks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["corrected_by_id"], ["users.id"], name=op.f("fk_session_corrections_corrected_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["work_session_id"],
+            ["work_sessions.id"],
+            name=op.f("fk_session_corrections_work_session_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_session_corrections")),
+    )
+    op.create_index(
+        op.f("ix_session_corrections_work_session_id"),
+        "session_corrections",
+        ["work_session_id"],
+        unique=False,
     )
     op.create_table(
         "entries",
