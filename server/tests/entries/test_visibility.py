@@ -1,9 +1,5 @@
+from tests.entries.requests import list_entry_ids
 from tests.factories import create_entry
-
-
-async def list_entry_ids(client, case):
-    response = await client.get(f"/cases/{case.id}/entries")
-    return [item["id"] for item in response.json()["items"]]
 
 
 async def test_confidential_entry_is_hidden_from_another_assigned_worker(

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -58,3 +58,11 @@ async def authorize_case(
 def require_active_case(case: AuthorizedCase) -> None:
     if case.status != "active":
         raise RuleViolationError("case_closed", f"caseId {case.id} is {case.status}")
+
+
+async def lock_case_status(session: AsyncSession, case: AuthorizedCase) -> AuthorizedCase:
+    """Return case with its current status, which cannot change until the transaction ends."""
+    result = await session.execute(
+        select(Case.status).where(Case.id == case.id).with_for_update(read=True)
+    )
+    return replace(case, status=result.scalar_one())

@@ -39,12 +39,14 @@ def build_revision_filter(caller: Caller) -> ColumnElement[bool]:
     """Match the revisions that caller may read. Requires joins to Entry and its Case.
 
     A revision written before the entry moved to this case is content of another case file, so
-    only the author and managers see it.
+    only managers see it, and the author while that case is accessible to them.
     """
     if caller.is_manager:
         return build_entry_filter(caller)
+    accessible_case_ids = select(Case.id).where(build_case_filter(caller)).correlate(None)
     return and_(
         build_entry_filter(caller),
         or_(~EntryRevision.confidential, build_confidential_reader_filter(caller)),
         or_(EntryRevision.case_id == Entry.case_id, Entry.worker_id == caller.id),
+        EntryRevision.case_id.in_(accessible_case_ids),
     )

@@ -4,7 +4,12 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fallnah.access.authorization import AuthorizedCase, authorize_case, require_active_case
+from fallnah.access.authorization import (
+    AuthorizedCase,
+    authorize_case,
+    lock_case_status,
+    require_active_case,
+)
 from fallnah.appointments.queries import build_schedule_filter, load_appointments
 from fallnah.appointments.schemas import AppointmentList, AppointmentRequest, AppointmentResponse
 from fallnah.errors import NoAccessError, RuleViolationError
@@ -16,6 +21,30 @@ async def save_appointment(
     session: AsyncSession, case: AuthorizedCase, appointment_id: UUID, request: AppointmentRequest
 ) -> AppointmentResponse:
     """Create or replace the appointment. It holds no documentation, so the last write wins."""
+    # Closing a case cancels its future appointments and must not miss one that is being saved.
+    case = await lock_case_status(session, case)
+    if not await is_replay(session, case, appointment_id, request):
+        await write_appointment(session, case, appointment_id, request)
+    appointments = await load_appointments(session, case.caller, Appointment.id == appointment_id)
+    if not appointments:
+        # The caller was unassigned, or the case archived, during the lock wait.
+        raise NoAccessError(f"no access to caseId {case.id}")
+    return appointments[0]
+
+
+async def is_replay(
+    session: AsyncSession, case: AuthorizedCase, appointment_id: UUID, request: AppointmentRequest
+) -> bool:
+    """Return whether the caller may edit the appointment and it already equals request."""
+    if request.worker_id != case.caller.id and not case.caller.is_manager:
+        return False
+    query = select(Appointment.id).filter_by(id=appointment_id, **request.model_dump())
+    return await session.scalar(query) is not None
+
+
+async def write_appointment(
+    session: AsyncSession, case: AuthorizedCase, appointment_id: UUID, request: AppointmentRequest
+) -> None:
     caller = case.caller
     if request.cancellation is None:
         require_active_case(case)
@@ -35,9 +64,6 @@ async def save_appointment(
     for column, value in values.items():
         setattr(appointment, column, value)
     await session.flush()
-
-    [response] = await load_appointments(session, caller, Appointment.id == appointment_id)
-    return response
 
 
 async def validate_worker(

@@ -2,12 +2,17 @@ import datetime as dt
 from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from fallnah.models.accounts import Role
 from fallnah.schemas import ApiModel, constrain_text
 
+# The content of any scanned QR code is valid input, so that a wrong one gets `invalid_code`.
+MAX_QR_CODE_LENGTH = 7089
+
 
 class ExchangeRequest(ApiModel):
-    code: Annotated[str, constrain_text(200, min_length=0)]
+    code: str = Field(max_length=MAX_QR_CODE_LENGTH)
     attempt_id: Annotated[str, constrain_text(100)] | None = None
 
 

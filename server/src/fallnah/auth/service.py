@@ -43,8 +43,14 @@ async def create_sign_in_code(
     return SignInCodeResponse(code=code, user_id=user_id, expires_at=invite.expires_at)
 
 
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Lock the user row before the user's invites and sessions; another order can deadlock."""
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+
+
 async def revoke_access(session: AsyncSession, user: User) -> None:
     """Delete the sessions and unused codes of user."""
+    await lock_user(session, user.id)
     await session.execute(delete(Invite).where(Invite.user_id == user.id, Invite.used_at.is_(None)))
     await session.execute(delete(UserSession).where(UserSession.user_id == user.id))
     await publish_change(session, user.org_id, "team", [user.id])
@@ -57,12 +63,17 @@ async def delete_session(session: AsyncSession, session_id: UUID) -> None:
 async def exchange_code(
     session: AsyncSession, request: ExchangeRequest, secret: SecretStr
 ) -> ExchangeResponse:
-    # The row lock makes the second of two simultaneous exchanges see the invite as used.
+    matches_code = Invite.code_hash == hash_code(request.code)
+    user_id = await session.scalar(select(Invite.user_id).where(matches_code))
+    if user_id is None:
+        raise InvalidCodeError
+    # The lock makes the second of two simultaneous exchanges see the invite as used or deleted.
+    await lock_user(session, user_id)
     result = await session.execute(
         select(Invite, User, Organisation)
         .join_from(Invite, User)
         .join(Organisation)
-        .where(Invite.code_hash == hash_code(request.code), User.active)
+        .where(matches_code, User.active)
         .with_for_update(of=Invite)
     )
     row = result.one_or_none()

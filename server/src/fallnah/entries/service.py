@@ -13,12 +13,19 @@ from fallnah.dates import get_current_date, get_current_instant
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
 from fallnah.entries.schemas import EntryRequest, EntryResponse, EntryRevisionResponse
 from fallnah.errors import NoAccessError, RuleViolationError, VersionConflictError
+from fallnah.models.accounts import User
 from fallnah.models.appointments import Appointment
 from fallnah.models.attachments import Attachment
-from fallnah.models.cases import Case, Goal
+from fallnah.models.cases import Goal
 from fallnah.models.entries import Entry, EntryRevision
 
 ColumnValues = Mapping[str, object]
+
+
+class EntryConflictError(VersionConflictError):
+    def __init__(self, base_version: int, entry: EntryResponse) -> None:
+        super().__init__(base_version, entry.version, entry)
+        self.case_id = entry.case_id
 
 
 async def save_entry(
@@ -54,8 +61,10 @@ async def delete_entry(
     session: AsyncSession, case: AuthorizedCase, entry_id: UUID, base_version: int
 ) -> EntryResponse:
     entry = await lock_editable_entry(session, case.caller, entry_id)
-    if entry is None or entry.case_id != case.id:
+    if entry is None:
         raise NoAccessError(f"no access to entryId {entry_id}")
+    if entry.case_id != case.id:
+        await authorize_case(session, case.caller, entry.case_id, "edit")
     values = {"deleted": True}
     if entry.deleted or await is_replay(session, case.caller, entry, base_version, values):
         return entry
@@ -118,10 +127,11 @@ async def lock_editable_entry(
     session: AsyncSession, caller: Caller, entry_id: UUID
 ) -> EntryResponse | None:
     """Take the row lock of an entry, deleted or not, if caller is its author or a manager."""
-    may_edit = Case.org_id == caller.org_id if caller.is_manager else Entry.worker_id == caller.id
+    may_edit = User.org_id == caller.org_id if caller.is_manager else Entry.worker_id == caller.id
     result = await session.execute(
         select(*ENTRY_RESPONSE_COLUMNS)
-        .join_from(Entry, Case)
+        # A join to Case would lose the row if the entry changes its case during the lock wait.
+        .join_from(Entry, User, User.id == Entry.worker_id)
         .where(Entry.id == entry_id, may_edit)
         .with_for_update(of=Entry)
     )
@@ -155,7 +165,7 @@ def require_current_unlocked_version(entry: EntryResponse, base_version: int) ->
     if entry.lock_reason:
         raise RuleViolationError("entry_locked", f"entryId {entry.id} is {entry.lock_reason}")
     if base_version != entry.version:
-        raise VersionConflictError(base_version, entry.version, entry)
+        raise EntryConflictError(base_version, entry)
 
 
 async def write_next_version(

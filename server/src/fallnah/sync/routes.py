@@ -29,7 +29,7 @@ async def get_snapshot(
     headers = {"ETag": f'W/"{hashlib.sha256(body).hexdigest()}"'}
     if if_none_match == headers["ETag"]:
         return Response(status_code=304, headers=headers)
-    await log_access(session, caller, [case.id for case in snapshot.cases], "sync")
+    await log_access(session, caller, service.collect_case_ids(snapshot), "sync")
     return Response(body, headers=headers, media_type="application/json")
 
 

@@ -9,7 +9,19 @@ from fallnah.dates import get_current_instant
 from fallnah.errors import NoAccessError
 from fallnah.models.access_log import AccessLog
 from fallnah.models.cases import Case
-from fallnah.sync.schemas import OfflineViewRequest
+from fallnah.sync.schemas import OfflineViewRequest, SnapshotResponse
+
+
+def collect_case_ids(snapshot: SnapshotResponse) -> set[UUID]:
+    """Return every case with content in snapshot.
+
+    A case that is assigned between two of the snapshot's queries is missing from `cases`.
+    """
+    return {
+        *(case.id for case in snapshot.cases),
+        *(appointment.case_id for appointment in snapshot.appointments),
+        *(entry.case_id for entry in snapshot.entries),
+    }
 
 
 async def log_offline_view(
