@@ -8,6 +8,8 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANGE_CHANNEL = "fallnah_changes"
+# PostgreSQL refuses a payload of 8,000 bytes, and each user id takes 39.
+MAX_RECIPIENTS_PER_NOTIFICATION = 150
 
 
 class Change(BaseModel):
@@ -23,6 +25,13 @@ async def publish_change(
 
     topic is `cases/<id>`, `time`, `team`, `organisation` or `billing`.
     """
-    recipients = None if user_ids is None else list(user_ids)
-    change = Change(org_id=org_id, topic=topic, user_ids=recipients)
-    await session.execute(select(func.pg_notify(CHANGE_CHANNEL, change.model_dump_json())))
+    batches = [None] if user_ids is None else split_recipients(list(user_ids))
+    for recipients in batches:
+        change = Change(org_id=org_id, topic=topic, user_ids=recipients)
+        await session.execute(select(func.pg_notify(CHANGE_CHANNEL, change.model_dump_json())))
+
+
+def split_recipients(user_ids: list[UUID]) -> list[list[UUID]]:
+    """Return at least one batch, because managers are notified even if user_ids is empty."""
+    offsets = range(0, max(len(user_ids), 1), MAX_RECIPIENTS_PER_NOTIFICATION)
+    return [user_ids[offset : offset + MAX_RECIPIENTS_PER_NOTIFICATION] for offset in offsets]

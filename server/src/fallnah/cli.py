@@ -2,17 +2,19 @@
 
 import asyncio
 import json
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Annotated
 from uuid import UUID
 
 import segno
 import typer
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import func, make_url, select
 
 from fallnah.auth import service as auth_service
 from fallnah.auth.schemas import SignInCodeResponse
-from fallnah.database import begin_standalone_transaction
+from fallnah.database import STORAGE_ERRORS, begin_standalone_transaction
 from fallnah.main import build_api
 from fallnah.migrations import upgrade_database
 from fallnah.models.accounts import User
@@ -33,6 +35,18 @@ DatabaseUrl = Annotated[str, typer.Option(envvar="DATABASE_URL")]
 NameOption = Annotated[str, typer.Option(callback=parse_name)]
 
 
+@contextmanager
+def exit_on_database_error(database_url: str) -> Iterator[None]:
+    """Replace the traceback with one line that names the address, without its password."""
+    try:
+        yield
+    except STORAGE_ERRORS as error:
+        address = make_url(database_url).set(query={})
+        cause = str(error).partition("\n")[0] or type(error).__name__
+        typer.echo(f"Cannot use PostgreSQL at {address}: {cause}", err=True)
+        raise typer.Exit(1) from None
+
+
 def print_sign_in_code(sign_in_code: SignInCodeResponse) -> None:
     """Print the QR code, then the code as the last line."""
     segno.make_qr(sign_in_code.code).terminal(compact=True)
@@ -45,7 +59,8 @@ def print_sign_in_code(sign_in_code: SignInCodeResponse) -> None:
 @cli.command("migrate")
 def migrate_database(database_url: DatabaseUrl) -> None:
     """Upgrade the database to this release's schema."""
-    upgrade_database(database_url)
+    with exit_on_database_error(database_url):
+        upgrade_database(database_url)
 
 
 @cli.command()
@@ -67,7 +82,9 @@ def create_organisation(
             await session.flush()
             return await auth_service.create_sign_in_code(session, admin.id)
 
-    print_sign_in_code(asyncio.run(insert_rows()))
+    with exit_on_database_error(database_url):
+        sign_in_code = asyncio.run(insert_rows())
+    print_sign_in_code(sign_in_code)
 
 
 @cli.command()
@@ -96,7 +113,9 @@ def create_sign_in_code(
             await auth_service.revoke_access(session, user)
             return await auth_service.create_sign_in_code(session, user.id)
 
-    print_sign_in_code(asyncio.run(replace_code()))
+    with exit_on_database_error(database_url):
+        sign_in_code = asyncio.run(replace_code())
+    print_sign_in_code(sign_in_code)
 
 
 @cli.command()

@@ -4,12 +4,19 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
+from asyncpg import InterfaceError, PostgresError
 from fastapi import Depends, Request
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 10
+
+# SQLAlchemy does not wrap the exceptions that asyncpg raises while it connects.
+STORAGE_ERRORS = (DBAPIError, InterfaceError, OSError, PoolTimeoutError, PostgresError)
 
 
 def build_driver_url(database_url: str, driver: str) -> URL:
@@ -18,7 +25,9 @@ def build_driver_url(database_url: str, driver: str) -> URL:
 
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
-        build_driver_url(database_url, "asyncpg"),
+        "postgresql+asyncpg://",
+        # asyncpg accepts libpq parameters such as sslmode only as part of a DSN.
+        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -5,27 +5,51 @@ from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
 
-from asyncpg import InterfaceError, PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from fallnah.database import STORAGE_ERRORS
 from fallnah.errors import ApiError
 
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
+# Data exception, constraint violation, invalid statement, exceeded limit and trigger exception.
+DETERMINISTIC_SQLSTATE_CLASSES = ("22", "23", "42", "54", "P0")
 
 
 def format_validation_error(error: Mapping[str, Any]) -> str:
     """Name the parameter, and its value only if numeric: strings can be case content."""
     parameter = ".".join(str(part) for part in error["loc"][1:]) or error["loc"][0]
     value = error.get("input")
-    suffix = f", got {value}" if isinstance(value, int | float) else ""
+    is_numeric = isinstance(value, int | float) and error["type"] != "string_type"
+    suffix = f", got {value}" if is_numeric else ""
     return f"{parameter}: {error['msg']}{suffix}"
+
+
+def build_http_error_response(
+    status_code: int, message: str, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    # The name of HTTPStatus(413) depends on the Python version.
+    code = "content_too_large" if status_code == 413 else HTTPStatus(status_code).name.lower()
+    return JSONResponse({"code": code, "message": message}, status_code, headers)
+
+
+async def handle_storage_error(_: Request, error: Exception) -> JSONResponse:
+    """Return 503 for an outage, and 500 for a statement that would fail again.
+
+    The app's outbox lets other items pass one that repeatedly gets 500, but waits behind a 503.
+    """
+    sqlstate = getattr(error.orig, "sqlstate", None) if isinstance(error, DBAPIError) else None
+    # PostgreSQL quotes row values in its messages, so the message is not logged.
+    logger.error("storage error: %s, SQLSTATE %s", type(error).__name__, sqlstate)
+    if sqlstate and sqlstate.startswith(DETERMINISTIC_SQLSTATE_CLASSES):
+        return build_http_error_response(500, f"statement failed with SQLSTATE {sqlstate}")
+    body = {"code": "unavailable", "message": "database or media storage is unavailable"}
+    return JSONResponse(body, 503)
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -41,16 +65,12 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
-        return JSONResponse(body, error.status_code, error.headers)
+        return build_http_error_response(error.status_code, error.detail, error.headers)
 
-    @app.exception_handler(DBAPIError)
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(OSError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(PostgresError)
-    async def handle_storage_fault(_: Request, error: Exception) -> JSONResponse:
-        # PostgreSQL quotes row values in its messages, so only the exception type is logged.
-        logger.error("storage fault: %s", type(error).__name__)
-        body = {"code": "unavailable", "message": "database or media storage is unavailable"}
-        return JSONResponse(body, 503)
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette runs this handler outside every middleware, including NoStoreMiddleware.
+        return build_http_error_response(500, "unexpected error", {"Cache-Control": "no-store"})
+
+    for error_type in STORAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_storage_error)

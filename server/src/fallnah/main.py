@@ -19,12 +19,13 @@ from fallnah.config import Settings
 from fallnah.database import DatabaseSession, create_database_engine
 from fallnah.entries import routes as entry_routes
 from fallnah.error_handlers import register_error_handlers
-from fallnah.middleware import NoStoreMiddleware
+from fallnah.middleware import ContentLengthLimitMiddleware, NoStoreMiddleware
 from fallnah.organisations import routes as organisation_routes
 from fallnah.schemas import ErrorResponse
 from fallnah.service_records import routes as service_record_routes
 from fallnah.sync import live_routes
 from fallnah.sync import routes as sync_routes
+from fallnah.sync.listener import run_change_listener
 from fallnah.team import routes as team_routes
 from fallnah.time_tracking import routes as time_tracking_routes
 
@@ -52,8 +53,11 @@ async def check_health(session: DatabaseSession) -> dict[str, str]:
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    app.state.engine = create_database_engine(app.state.settings.database_url)
-    yield
+    database_url = app.state.settings.database_url
+    app.state.engine = create_database_engine(database_url)
+    async with run_change_listener(database_url) as change_listener:
+        app.state.change_listener = change_listener
+        yield
     await app.state.engine.dispose()
 
 
@@ -76,6 +80,7 @@ def build_api() -> FastAPI:
     app.add_api_route("/health", check_health, tags=["operation"])
 
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(ContentLengthLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)

@@ -25,6 +25,8 @@ class ApiModel(BaseModel):
         validate_by_name=True,
         from_attributes=True,
         allow_inf_nan=False,
+        # Keeps case content out of logged tracebacks.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 
