@@ -8,7 +8,9 @@ from fallnah.auth.schemas import OrganisationSummary, UserResponse
 from fallnah.cases.schemas import CaseResponse
 from fallnah.entries.schemas import EntryResponse
 from fallnah.models.accounts import Role
+from fallnah.organisations.schemas import SiteSummary
 from fallnah.schemas import ApiModel, Instant
+from fallnah.time_tracking.schemas import ClockState
 
 
 class MemberSummary(ApiModel):
@@ -28,6 +30,8 @@ class SnapshotResponse(ApiModel):
         description="Entries of the caller's assigned and led cases, and the caller's own."
     )
     entries_from: dt.date = Field(description="First day of entries and of usedMinutesByMonth.")
+    sites: list[SiteSummary]
+    clock: ClockState
 
 
 class OfflineViewRequest(ApiModel):

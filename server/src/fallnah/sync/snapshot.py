@@ -15,7 +15,9 @@ from fallnah.models.appointments import Appointment
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation
+from fallnah.organisations.sites import load_site_summaries
 from fallnah.sync.schemas import MemberSummary, SnapshotResponse
+from fallnah.time_tracking.work_sessions import load_clock_state
 
 
 async def build_snapshot(session: AsyncSession, caller: Caller) -> SnapshotResponse:
@@ -44,6 +46,8 @@ async def build_snapshot(session: AsyncSession, caller: Caller) -> SnapshotRespo
             Entry.date >= entries_from,
         ),
         entries_from=entries_from,
+        sites=await load_site_summaries(session, caller),
+        clock=await load_clock_state(session, caller),
     )
 
 

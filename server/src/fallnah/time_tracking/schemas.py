@@ -2,13 +2,15 @@ import datetime as dt
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from fallnah.models.time_tracking import AbsenceKind, ClockEventType, ClockMethod, CorrectionKind
 from fallnah.schemas import ApiModel, Instant, Latitude, LocalDate, Longitude, constrain_text
 
 DEFAULT_WORKDAYS = [1, 2, 3, 4, 5]
+MAX_BREAK_COUNT = 50
 
+UtcInstant = Annotated[Instant, AfterValidator(lambda value: value.astimezone(dt.UTC))]
 Reason = Annotated[str, constrain_text(500)]
 WeeklyMinutes = Annotated[int, Field(ge=0, le=60 * 60)]
 IsoWeekday = Annotated[int, Field(ge=1, le=7, description="Monday is 1.")]
@@ -19,7 +21,7 @@ class ClockEventRequest(ApiModel):
 
     id: UUID
     type: ClockEventType
-    at: Instant
+    at: UtcInstant
     method: ClockMethod | None = None
     qr_token: Annotated[str, constrain_text(500)] | None = None
     lat: Latitude | None = None
@@ -62,15 +64,15 @@ class ClockEventResponse(ApiModel):
 
 
 class BreakRequest(ApiModel):
-    start: Instant
-    end: Instant
+    start: UtcInstant
+    end: UtcInstant
 
 
 class WorkSessionRequest(ApiModel):
     user_id: UUID
-    start: Instant
-    end: Instant
-    breaks: list[BreakRequest] = Field(max_length=50)
+    start: UtcInstant
+    end: UtcInstant
+    breaks: list[BreakRequest] = Field(max_length=MAX_BREAK_COUNT)
     reason: Reason
 
 
