@@ -64,7 +64,8 @@ class LineBlock(Flowable):
         return self.width, self.height
 
     def split(self, available_width: float, available_height: float) -> list[Flowable]:
-        self.wrap(available_width, available_height)
+        # A table passes the cell's width including its padding, so the wrapped width has priority.
+        self.wrap(self.width or available_width, available_height)
         line_count = int(available_height // self.style.leading)
         if line_count < 1:
             return []

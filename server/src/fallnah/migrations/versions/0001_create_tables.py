@@ -392,19 +392,29 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("case_id", sa.Uuid(), nullable=False),
         sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("supplement_number", sa.Integer(), nullable=False),
         sa.Column("total_minutes", sa.Integer(), nullable=False),
         sa.Column("signature_file_key", sa.Uuid(), nullable=False),
         sa.Column("pdf_file_key", sa.Uuid(), nullable=False),
+        sa.Column("pdf_sha256", sa.Text(), nullable=False),
+        sa.Column("signer_name", sa.Text(), nullable=False),
         sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_service_records_case_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_service_records_created_by_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_service_records")),
+        sa.UniqueConstraint(
+            "case_id",
+            "month",
+            "supplement_number",
+            name=op.f("uq_service_records_case_id_month_supplement_number"),
+        ),
         sa.UniqueConstraint("pdf_file_key", name=op.f("uq_service_records_pdf_file_key")),
         sa.UniqueConstraint(
             "signature_file_key", name=op.f("uq_service_records_signature_file_key")
         ),
-    )
-    op.create_index(
-        op.f("ix_service_records_case_id"), "service_records", ["case_id"], unique=False
     )
     op.create_table(
         "session_corrections",
@@ -525,14 +535,30 @@ def upgrade() -> None:
             "kind", sa.Enum("photo", "document", native_enum=False, length=32), nullable=False
         ),
         sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("thumbnail_file_key", sa.Uuid(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("caption", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("upload_sha256", sa.Text(), nullable=False),
+        sa.Column("uploaded_by_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_attachments_case_id")),
         sa.ForeignKeyConstraint(["entry_id"], ["entries.id"], name=op.f("fk_attachments_entry_id")),
+        sa.ForeignKeyConstraint(
+            ["uploaded_by_id"], ["users.id"], name=op.f("fk_attachments_uploaded_by_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
         sa.UniqueConstraint("file_key", name=op.f("uq_attachments_file_key")),
+        sa.UniqueConstraint("thumbnail_file_key", name=op.f("uq_attachments_thumbnail_file_key")),
     )
-    op.create_index(op.f("ix_attachments_case_id"), "attachments", ["case_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_case_id_uploaded_at_id"),
+        "attachments",
+        ["case_id", "uploaded_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_attachments_entry_id"), "attachments", ["entry_id"], unique=False)
     op.create_table(
         "entry_revisions",

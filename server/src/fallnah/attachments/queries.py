@@ -1,0 +1,66 @@
+"""Reads attachments. One that belongs to an entry is visible exactly when that entry is."""
+
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, and_, exists, or_, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fallnah.access.authorization import AuthorizedCase
+from fallnah.access.caller import Caller
+from fallnah.access.policy import build_case_filter, build_entry_filter
+from fallnah.attachments.schemas import AttachmentPage, AttachmentResponse
+from fallnah.models.attachments import Attachment
+from fallnah.models.cases import Case
+from fallnah.models.entries import Entry
+from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.schemas import Instant
+
+ATTACHMENT_SORT_KEY = TypeAdapter(tuple[Instant, UUID])
+HAS_ENTRY = exists().where(Entry.id == Attachment.entry_id)
+
+
+def build_attachment_filter(caller: Caller) -> ColumnElement[bool]:
+    """Match the attachments that caller may read. Requires a join to Case."""
+    return and_(
+        build_case_filter(caller),
+        ~Attachment.deleted,
+        or_(Attachment.entry_id.is_(None), HAS_ENTRY.where(build_entry_filter(caller))),
+    )
+
+
+async def load_attachments(
+    session: AsyncSession, *conditions: ColumnElement[bool], limit: int | None = None
+) -> list[AttachmentResponse]:
+    """Return attachments, newest first. conditions must restrict them to the caller."""
+    rows = await session.execute(
+        select(Attachment.__table__, HAS_ENTRY.where(Entry.confidential).label("confidential"))
+        .join_from(Attachment, Case)
+        .where(*conditions)
+        .order_by(Attachment.uploaded_at.desc(), Attachment.id.desc())
+        .limit(limit)
+    )
+    return [AttachmentResponse(**row) for row in rows.mappings()]
+
+
+async def find_attachment(
+    session: AsyncSession, caller: Caller, condition: ColumnElement[bool]
+) -> AttachmentResponse | None:
+    attachments = await load_attachments(session, build_attachment_filter(caller), condition)
+    return attachments[0] if attachments else None
+
+
+async def list_attachments(
+    session: AsyncSession, case: AuthorizedCase, cursor: str | None, entry_id: UUID | None
+) -> AttachmentPage:
+    conditions = [build_attachment_filter(case.caller), Attachment.case_id == case.id]
+    if entry_id:
+        conditions.append(Attachment.entry_id == entry_id)
+    if cursor:
+        sort_key = decode_cursor(cursor, ATTACHMENT_SORT_KEY)
+        conditions.append(tuple_(Attachment.uploaded_at, Attachment.id) < sort_key)
+    attachments = await load_attachments(session, *conditions, limit=PAGE_SIZE + 1)
+    items = attachments[:PAGE_SIZE]
+    has_next_page = len(attachments) > PAGE_SIZE
+    next_cursor = encode_cursor(items[-1].uploaded_at, items[-1].id) if has_next_page else None
+    return AttachmentPage(items=items, next_cursor=next_cursor)
