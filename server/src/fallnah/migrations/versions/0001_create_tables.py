@@ -47,6 +47,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(
+        "invoice_counters",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("last_serial", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_invoice_counters_org_id")
+        ),
+        sa.PrimaryKeyConstraint("org_id", "year", name=op.f("pk_invoice_counters")),
+    )
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -317,6 +327,14 @@ def upgrade() -> None:
         op.f("ix_approval_periods_case_id"), "approval_periods", ["case_id"], unique=False
     )
     op.create_table(
+        "billing_reviews",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_billing_reviews_case_id")),
+        sa.PrimaryKeyConstraint("case_id", "month", name=op.f("pk_billing_reviews")),
+    )
+    op.create_table(
         "case_assignments",
         sa.Column("case_id", sa.Uuid(), nullable=False),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
@@ -371,7 +389,8 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("case_id", sa.Uuid(), nullable=False),
         sa.Column("month", sa.Text(), nullable=False),
-        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("paid_cents", sa.BigInteger(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -379,14 +398,76 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("issue_date", sa.Date(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column("pdf_file_key", sa.Uuid(), nullable=True),
+        sa.Column("cancels_invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("case_name", sa.Text(), nullable=False),
+        sa.Column("client_ref", sa.Text(), nullable=False),
+        sa.Column(
+            "help_type",
+            sa.Enum(
+                "sgb8_16",
+                "sgb8_18",
+                "sgb8_20",
+                "sgb8_27",
+                "sgb8_28",
+                "sgb8_29",
+                "sgb8_30",
+                "sgb8_31",
+                "sgb8_35",
+                "sgb8_35a",
+                "sgb8_41",
+                "sgb8_41a",
+                "sgb9_78",
+                "sgb11_45a",
+                "other",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("welfare_office_id", sa.Uuid(), nullable=False),
+        sa.Column("welfare_office", sa.Text(), nullable=False),
+        sa.Column("welfare_office_address", sa.Text(), nullable=False),
+        sa.Column("provider_name", sa.Text(), nullable=False),
+        sa.Column("provider_address", sa.Text(), nullable=False),
+        sa.Column("tax_number", sa.Text(), nullable=False),
+        sa.Column("iban", sa.Text(), nullable=False),
+        sa.Column("vat_exemption_note", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'draft') = (number IS NULL)", name=op.f("ck_invoices_number")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancels_invoice_id"], ["invoices.id"], name=op.f("fk_invoices_cancels_invoice_id")
+        ),
         sa.ForeignKeyConstraint(["case_id"], ["cases.id"], name=op.f("fk_invoices_case_id")),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_invoices_org_id")),
+        sa.ForeignKeyConstraint(
+            ["welfare_office_id"],
+            ["welfare_offices.id"],
+            name=op.f("fk_invoices_welfare_office_id"),
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("cancels_invoice_id", name=op.f("uq_invoices_cancels_invoice_id")),
+        sa.UniqueConstraint("org_id", "number", name=op.f("uq_invoices_org_id_number")),
         sa.UniqueConstraint("pdf_file_key", name=op.f("uq_invoices_pdf_file_key")),
     )
     op.create_index(op.f("ix_invoices_case_id"), "invoices", ["case_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_case_id_month"),
+        "invoices",
+        ["case_id", "month"],
+        unique=True,
+        postgresql_where="status = 'draft'",
+    )
+    op.create_index(
+        op.f("ix_invoices_org_id_created_at"), "invoices", ["org_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_invoices_org_id_month"), "invoices", ["org_id", "month"], unique=False)
     op.create_table(
         "service_records",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -526,6 +607,70 @@ def upgrade() -> None:
         postgresql_include=["case_id", "duration_minutes"],
         postgresql_where="NOT deleted",
     )
+    op.create_table(
+        "invoice_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "recipientRefused", "serverRefused", "unavailable", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_invoice_emails_invoice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_emails")),
+        sa.UniqueConstraint("invoice_id", name=op.f("uq_invoice_emails_invoice_id")),
+    )
+    op.create_index(
+        op.f("ix_invoice_emails_next_attempt_at"),
+        "invoice_emails",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where="status = 'queued'",
+    )
+    op.create_table(
+        "invoice_positions",
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("rate_cents", sa.Integer(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["invoices.id"],
+            name=op.f("fk_invoice_positions_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("invoice_id", "start_date", name=op.f("pk_invoice_positions")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_payments_amount")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_payments_invoice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
     op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,211 @@
+"""Derives a month's lines from its uninvoiced entries, in a fixed number of queries."""
+
+import datetime as dt
+from collections import defaultdict
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fallnah.access.authorization import AuthorizedCase
+from fallnah.access.caller import Caller
+from fallnah.access.log import log_access
+from fallnah.access.policy import build_case_filter, build_entry_filter
+from fallnah.appointments.queries import build_open_documentation_filter
+from fallnah.billing import rules
+from fallnah.billing.schemas import (
+    BillingEntryList,
+    BillingEntryResponse,
+    BillingLineResponse,
+    BillingMonthResponse,
+    PositionResponse,
+)
+from fallnah.dates import get_month_bounds, get_start_of_day
+from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
+from fallnah.models.accounts import User
+from fallnah.models.appointments import Appointment
+from fallnah.models.billing import BillingReview
+from fallnah.models.cases import ApprovalPeriod, Case
+from fallnah.models.entries import Entry
+from fallnah.models.organisations import Organisation, WelfareOffice
+
+IS_UNBILLED = Entry.invoice_id.is_(None)
+IS_IN_PERIOD = and_(
+    ApprovalPeriod.case_id == Entry.case_id,
+    Entry.date.between(ApprovalPeriod.start_date, ApprovalPeriod.end_date),
+)
+
+
+@dataclass
+class UnbilledHours:
+    positions: list[PositionResponse] = field(default_factory=list)
+    over_grant_minutes: int = 0
+    unsigned_minutes: int = 0
+    outside_period_minutes: int = 0
+
+
+def build_month_filter(month: str) -> ColumnElement[bool]:
+    return and_(Entry.date.between(*get_month_bounds(month)), ~Entry.deleted)
+
+
+def build_review_fingerprint(positions: list[PositionResponse]) -> str:
+    return "+".join(f"{position.minutes}x{position.rate_cents}" for position in positions)
+
+
+async def get_billing_month(
+    session: AsyncSession, caller: Caller, month: str
+) -> BillingMonthResponse:
+    lines = await load_lines(session, caller, month)
+    await log_access(session, caller, [line.case_id for line in lines], "view")
+    reviewed_lines = [line for line in lines if line.reviewed]
+    return BillingMonthResponse(
+        month=month,
+        lines=lines,
+        billable_count=sum(1 for line in lines if line.positions),
+        reviewed_count=len(reviewed_lines),
+        amount_cents=sum(line.amount_cents for line in lines),
+        reviewed_amount_cents=sum(line.amount_cents for line in reviewed_lines),
+    )
+
+
+async def load_lines(
+    session: AsyncSession,
+    caller: Caller,
+    month: str,
+    *case_conditions: ColumnElement[bool],
+    is_unbilled: ColumnElement[bool] = IS_UNBILLED,
+) -> list[BillingLineResponse]:
+    """Return a line per case with unbilled hours or undocumented appointments. Writes no log."""
+    case_filter = and_(build_case_filter(caller), *case_conditions)
+    hours_by_case = await load_unbilled_hours(session, month, case_filter, is_unbilled)
+    undocumented_counts = await count_undocumented_appointments(session, caller, month, case_filter)
+    rows = await session.execute(
+        select(
+            Case.id.label("case_id"),
+            Case.name.label("case_name"),
+            Case.status.label("case_status"),
+            Case.client_ref,
+            Case.help_type,
+            Case.welfare_office_id,
+            WelfareOffice.name.label("welfare_office"),
+            WelfareOffice.address.label("office_address"),
+            Organisation.address,
+            Organisation.tax_number,
+            Organisation.iban,
+            BillingReview.fingerprint,
+        )
+        .join_from(Case, WelfareOffice)
+        .join(Organisation, Organisation.id == Case.org_id)
+        .outerjoin(
+            BillingReview, and_(BillingReview.case_id == Case.id, BillingReview.month == month)
+        )
+        .where(Case.id.in_(hours_by_case.keys() | undocumented_counts.keys()))
+        .order_by(Case.name, Case.id)
+    )
+    lines = []
+    for row in rows:
+        hours = hours_by_case.get(row.case_id, UnbilledHours())
+        line = BillingLineResponse(
+            **row._asdict(),
+            **vars(hours),
+            month=month,
+            minutes=sum(position.minutes for position in hours.positions),
+            amount_cents=sum(position.amount_cents for position in hours.positions),
+            reviewed=row.fingerprint == build_review_fingerprint(hours.positions),
+            undocumented_appointment_count=undocumented_counts.get(row.case_id, 0),
+            missing_details=rules.find_missing_details(
+                row.address, row.tax_number, row.iban, row.office_address
+            ),
+        )
+        lines.append(line)
+    return lines
+
+
+async def load_unbilled_hours(
+    session: AsyncSession,
+    month: str,
+    case_filter: ColumnElement[bool],
+    is_unbilled: ColumnElement[bool],
+) -> dict[UUID, UnbilledHours]:
+    used_minutes = func.sum(Entry.duration_minutes)
+    unbilled_minutes = used_minutes.filter(is_unbilled)
+    unsigned_minutes = used_minutes.filter(is_unbilled, Entry.service_record_id.is_(None))
+    rows = await session.execute(
+        select(
+            Entry.case_id,
+            ApprovalPeriod.start_date,
+            ApprovalPeriod.end_date,
+            ApprovalPeriod.rate_cents,
+            ApprovalPeriod.granted_minutes_per_month,
+            used_minutes.label("used_minutes"),
+            unbilled_minutes.label("unbilled_minutes"),
+            func.coalesce(unsigned_minutes, 0).label("unsigned_minutes"),
+        )
+        .join_from(Entry, Case)
+        .outerjoin(ApprovalPeriod, IS_IN_PERIOD)
+        .where(case_filter, build_month_filter(month))
+        .group_by(Entry.case_id, ApprovalPeriod.id)
+        .having(unbilled_minutes > 0)
+        .order_by(ApprovalPeriod.start_date)
+    )
+    first_day, last_day = get_month_bounds(month)
+    hours_by_case: dict[UUID, UnbilledHours] = defaultdict(UnbilledHours)
+    for row in rows:
+        hours = hours_by_case[row.case_id]
+        if row.start_date is None:
+            hours.outside_period_minutes = row.unbilled_minutes
+            continue
+        position = PositionResponse(
+            start_date=max(row.start_date, first_day),
+            end_date=min(row.end_date, last_day),
+            minutes=row.unbilled_minutes,
+            rate_cents=row.rate_cents,
+            amount_cents=rules.calculate_amount_cents(row.rate_cents, row.unbilled_minutes),
+        )
+        hours.positions.append(position)
+        hours.unsigned_minutes += row.unsigned_minutes
+        hours.over_grant_minutes += rules.calculate_over_grant_minutes(
+            row.granted_minutes_per_month, row.used_minutes, row.unbilled_minutes
+        )
+    return hours_by_case
+
+
+async def count_undocumented_appointments(
+    session: AsyncSession, caller: Caller, month: str, case_filter: ColumnElement[bool]
+) -> dict[UUID, int]:
+    first_day, last_day = get_month_bounds(month)
+    rows = await session.execute(
+        select(Appointment.case_id, func.count().label("appointment_count"))
+        .join_from(Appointment, Case)
+        .where(
+            case_filter,
+            build_open_documentation_filter(),
+            Appointment.start >= get_start_of_day(first_day, caller.timezone),
+            Appointment.start < get_start_of_day(last_day + dt.timedelta(days=1), caller.timezone),
+        )
+        .group_by(Appointment.case_id)
+    )
+    return {row.case_id: row.appointment_count for row in rows}
+
+
+async def list_line_entries(
+    session: AsyncSession, case: AuthorizedCase, month: str
+) -> BillingEntryList:
+    rows = await session.execute(
+        select(
+            *ENTRY_RESPONSE_COLUMNS,
+            User.display_name.label("worker_name"),
+            exists().where(IS_IN_PERIOD).label("billable"),
+        )
+        .join_from(Entry, Case)
+        .join(User, User.id == Entry.worker_id)
+        .where(
+            Case.id == case.id,
+            build_entry_filter(case.caller),
+            build_month_filter(month),
+            IS_UNBILLED,
+        )
+        .order_by(Entry.date, Entry.start_time, Entry.id)
+    )
+    return BillingEntryList(items=[BillingEntryResponse(**row) for row in rows.mappings()])

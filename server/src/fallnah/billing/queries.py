@@ -1,0 +1,182 @@
+"""Reads invoices."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Annotated
+from uuid import UUID
+
+import sqlalchemy
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fallnah.access.authorization import AuthorizedCase, authorize_case
+from fallnah.access.caller import Caller
+from fallnah.access.log import log_access
+from fallnah.billing.rules import find_missing_details
+from fallnah.billing.schemas import (
+    InvoiceDetailResponse,
+    InvoicePage,
+    InvoiceResponse,
+    PositionResponse,
+)
+from fallnah.config import MailSettings
+from fallnah.dates import get_current_date
+from fallnah.errors import NoAccessError
+from fallnah.models.access_log import AccessAction
+from fallnah.models.billing import Invoice, InvoiceEmail, InvoicePosition, Payment
+from fallnah.models.organisations import Organisation, WelfareOffice
+from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.schemas import Instant, constrain_text
+
+IS_OPEN = Invoice.status.in_(["issued", "partPaid"])
+OPEN_CENTS = sqlalchemy.case((IS_OPEN, Invoice.amount_cents - Invoice.paid_cents), else_=0)
+KIND = sqlalchemy.case((Invoice.cancels_invoice_id.is_(None), "invoice"), else_="cancellation")
+RESPONSE_COLUMNS = [
+    column for column in Invoice.__table__.columns if column.key in InvoiceResponse.model_fields
+]
+SORT_COLUMNS = (Invoice.created_at, func.coalesce(Invoice.number, ""), Invoice.id)
+SORT_KEY = TypeAdapter(tuple[Instant, Annotated[str, constrain_text(20, min_length=0)], UUID])
+
+
+async def authorize_invoice(
+    session: AsyncSession, caller: Caller, invoice_id: UUID, action: AccessAction
+) -> AuthorizedCase:
+    """Authorise the invoice's case. Invoices stay editable after their case is archived."""
+    case_id = await session.scalar(
+        select(Invoice.case_id).where(Invoice.id == invoice_id, Invoice.org_id == caller.org_id)
+    )
+    if case_id is None:
+        raise NoAccessError(f"no access to invoiceId {invoice_id}")
+    return await authorize_case(session, caller, case_id, action, allow_archived_edit=True)
+
+
+async def lock_invoice(session: AsyncSession, case: AuthorizedCase, invoice_id: UUID) -> Invoice:
+    """Take the row lock that serialises the payments, the cancellation and the email."""
+    invoice = await session.scalar(
+        select(Invoice)
+        .where(Invoice.id == invoice_id, Invoice.case_id == case.id)
+        .with_for_update(key_share=True)
+    )
+    if invoice is None:
+        raise NoAccessError(f"no access to invoiceId {invoice_id}")
+    return invoice
+
+
+def is_sendable(invoice: Invoice) -> bool:
+    return invoice.status not in ("draft", "cancelled") or invoice.cancels_invoice_id is not None
+
+
+async def load_invoices(
+    session: AsyncSession,
+    caller: Caller,
+    *conditions: ColumnElement[bool],
+    limit: int | None = None,
+) -> list[InvoiceResponse]:
+    """Return the matching invoices of caller's organisation, newest first. Writes no access log."""
+    rows = await session.execute(
+        select(
+            *RESPONSE_COLUMNS,
+            KIND.label("kind"),
+            OPEN_CENTS.label("open_cents"),
+            and_(IS_OPEN, Invoice.due_date < get_current_date(caller.timezone)).label("overdue"),
+            InvoiceEmail.status.label("email_status"),
+            Organisation.address,
+            Organisation.tax_number,
+            Organisation.iban,
+            WelfareOffice.address.label("office_address"),
+        )
+        .join_from(Invoice, Organisation)
+        .join(WelfareOffice, WelfareOffice.id == Invoice.welfare_office_id)
+        .outerjoin(InvoiceEmail, InvoiceEmail.invoice_id == Invoice.id)
+        .where(Invoice.org_id == caller.org_id, *conditions)
+        .order_by(*(column.desc() for column in SORT_COLUMNS))
+        .limit(limit)
+    )
+    return [
+        InvoiceResponse(
+            **row._asdict(),
+            missing_details=(
+                find_missing_details(row.address, row.tax_number, row.iban, row.office_address)
+                if row.status == "draft"
+                else []
+            ),
+        )
+        for row in rows
+    ]
+
+
+async def load_positions(
+    session: AsyncSession, invoice_ids: Collection[UUID]
+) -> dict[UUID, list[PositionResponse]]:
+    rows = await session.execute(
+        select(InvoicePosition.__table__)
+        .where(InvoicePosition.invoice_id.in_(invoice_ids))
+        .order_by(InvoicePosition.start_date)
+    )
+    positions_by_invoice = defaultdict(list)
+    for row in rows.mappings():
+        positions_by_invoice[row["invoice_id"]].append(PositionResponse(**row))
+    return positions_by_invoice
+
+
+async def list_invoices(
+    session: AsyncSession, caller: Caller, month: str | None, cursor: str | None, *, open_only: bool
+) -> InvoicePage:
+    conditions = [Invoice.month == month] if month else []
+    totals = await session.execute(
+        select(func.coalesce(func.sum(OPEN_CENTS), 0), func.count()).where(
+            Invoice.org_id == caller.org_id, IS_OPEN, *conditions
+        )
+    )
+    open_cents, open_count = totals.one()
+
+    if open_only:
+        conditions.append(IS_OPEN)
+    if cursor:
+        conditions.append(tuple_(*SORT_COLUMNS) < decode_cursor(cursor, SORT_KEY))
+    invoices = await load_invoices(session, caller, *conditions, limit=PAGE_SIZE + 1)
+    items = invoices[:PAGE_SIZE]
+    next_cursor = None
+    if len(invoices) > PAGE_SIZE:
+        next_cursor = encode_cursor(items[-1].created_at, items[-1].number or "", items[-1].id)
+    await log_access(session, caller, {invoice.case_id for invoice in items}, "view")
+    return InvoicePage(
+        items=items, next_cursor=next_cursor, open_cents=open_cents, open_count=open_count
+    )
+
+
+async def get_welfare_office_email(session: AsyncSession, invoice: Invoice) -> str | None:
+    return await session.scalar(
+        select(WelfareOffice.email).where(WelfareOffice.id == invoice.welfare_office_id)
+    )
+
+
+async def get_invoice_detail(
+    session: AsyncSession, case: AuthorizedCase, invoice_id: UUID, settings: MailSettings
+) -> InvoiceDetailResponse:
+    # The lock keeps the status consistent with the payments across the following queries.
+    invoice = await lock_invoice(session, case, invoice_id)
+    (summary,) = await load_invoices(session, case.caller, Invoice.id == invoice_id)
+    positions_by_invoice = await load_positions(session, [invoice_id])
+    payments = await session.scalars(
+        select(Payment)
+        .where(Payment.invoice_id == invoice_id)
+        .order_by(Payment.date, Payment.recorded_at)
+    )
+    related_invoices = await session.execute(
+        select(Invoice.id, Invoice.number).where(
+            or_(Invoice.cancels_invoice_id == invoice_id, Invoice.id == invoice.cancels_invoice_id)
+        )
+    )
+    email = await session.scalar(select(InvoiceEmail).where(InvoiceEmail.invoice_id == invoice_id))
+    return InvoiceDetailResponse(
+        **summary.model_dump(),
+        positions=positions_by_invoice[invoice_id],
+        payments=payments.all(),
+        related_invoice=related_invoices.one_or_none(),
+        cancellation_reason=invoice.cancellation_reason,
+        can_send_email=settings.smtp_host is not None and is_sendable(invoice),
+        welfare_office_email=await get_welfare_office_email(session, invoice),
+        email=email,
+    )
