@@ -131,11 +131,14 @@ async def load_day_balances(
     )
     worked_minutes = {row.date: row.minutes for row in rows}
     first_day = min(target.valid_from for target in calendar.targets)
+    absent_days = {
+        day
+        for absence in absences
+        for day in list_days(max(absence.first_day, first_day), min(absence.last_day, last_day))
+    }
     return {
         day: rules.calculate_day_balance(
-            worked_minutes.get(day, 0),
-            target_minutes,
-            is_absent=find_absence_kind(absences, day) is not None,
+            worked_minutes.get(day, 0), target_minutes, is_absent=day in absent_days
         )
         for day in list_days(first_day, last_day)
         if (target_minutes := calendar.calculate_target_minutes(day)) is not None
