@@ -3,6 +3,7 @@ from sqlalchemy import select, update
 
 from fallnah.models.access_log import AccessLog
 from fallnah.models.entries import Entry
+from tests.attachments.uploads import create_attachment, list_attachments
 from tests.concurrency import send_during_transaction
 from tests.entries.requests import (
     delete_entry,
@@ -99,3 +100,12 @@ async def test_writes_during_a_move_conflict(
     )
 
     assert [response.status_code for response in responses] == [409, 409]
+
+
+async def test_attachments_move_with_their_entry(worker_client, entry, case, target_case):
+    attachment = await create_attachment(worker_client, case, entryId=entry.id)
+
+    await put_entry(worker_client, entry.id, target_case, version=1)
+
+    [moved_attachment] = await list_attachments(worker_client, target_case)
+    assert moved_attachment["id"] == attachment["id"]
