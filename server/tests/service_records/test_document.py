@@ -78,6 +78,15 @@ async def test_entry_of_10000_characters_is_complete_across_pages(worker_client,
     assert [word for word in extract_text(pdf).split() if word.startswith("Wort")] == words
 
 
+async def test_table_header_appears_once_on_a_page(worker_client, case, worker):
+    short_entry = await create_month_entry(case, worker, start_time=dt.time(8))
+    long_entry = await create_month_entry(case, worker, text="Wort " * 1000)
+
+    pdf = await create_record_pdf(worker_client, case, [short_entry, long_entry])
+
+    assert [page.extract_text().count("Fachkraft") for page in pdf.pages[:2]] == [1, 1]
+
+
 async def test_supplementary_record_has_only_the_late_entry(worker_client, case, worker):
     await sign_entries(worker_client, case, [await create_month_entry(case, worker, text="Early")])
     late_entry = await create_month_entry(case, worker, duration_minutes=90)

@@ -77,4 +77,5 @@ async def find_invoice_download(
     )
     if invoice is None:
         return None
-    return Download(invoice.case_id, f"Rechnung-{invoice.number}.pdf", PDF.content_type)
+    title = "Stornorechnung" if invoice.cancels_invoice_id else "Rechnung"
+    return Download(invoice.case_id, f"{title}-{invoice.number}.pdf", PDF.content_type)

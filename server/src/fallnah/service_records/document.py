@@ -26,6 +26,8 @@ DATE_WIDTH = 26 * mm
 WORKER_WIDTH = 32 * mm
 DURATION_WIDTH = 22 * mm
 TEXT_WIDTH = CONTENT_WIDTH - DATE_WIDTH - WORKER_WIDTH - DURATION_WIDTH
+# Keeps a row's date and time, which take two lines, on one page.
+MIN_SPLIT_HEIGHT = 36
 
 
 @dataclass(frozen=True, slots=True)
@@ -114,7 +116,9 @@ def build_rows_table(rows: list[ServiceRow]) -> Table:
         [header, *(build_row_cells(row) for row in rows)],
         colWidths=[DATE_WIDTH, WORKER_WIDTH, TEXT_WIDTH, DURATION_WIDTH],
         repeatRows=1,
-        splitInRow=1,
+        # Splitting between rows first would repeat the header above a long row, in mid-page.
+        splitByRow=0,
+        splitInRow=MIN_SPLIT_HEIGHT,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("TOPPADDING", (0, 0), (-1, -1), 4),

@@ -81,7 +81,8 @@ async def lock_unsigned_entries(
     locked_ids = await session.scalars(
         select(Entry.id)
         .where(build_month_filter(case, request.month), Entry.service_record_id.is_(None))
-        .order_by(Entry.id)
+        # Invoicing locks entries in the same order, which prevents a deadlock.
+        .order_by(Entry.date, Entry.start_time, Entry.id)
         .with_for_update()
     )
     service_month = await get_service_month(session, case, request.month)
