@@ -1,0 +1,55 @@
+export const lightColors = {
+  background: '#F7F6FD',
+  border: '#E3E4F0',
+  control: '#868FAB',
+  danger: '#BE2443',
+  dangerSoft: '#FDE6EA',
+  hero: '#16306B',
+  heroCaption: '#C5D0F5',
+  heroSoft: '#FFFFFF24',
+  ink: '#141938',
+  muted: '#59637D',
+  onHero: '#FFFFFF',
+  onPrimary: '#FFFFFF',
+  paper: '#FFFFFF',
+  primary: '#2F4BC0',
+  primarySoft: '#E9EDFD',
+  scrim: '#0B0D1F99',
+  shadow: '#1419380F',
+  success: '#13724A',
+  successSoft: '#E0F5EA',
+  surface: '#FFFFFF',
+  text: '#141938',
+  transparent: 'transparent',
+  warning: '#8F5200',
+  warningFill: '#C97A00',
+  warningSoft: '#FFF0D4',
+};
+
+export type ColorName = keyof Palette;
+export type Palette = typeof lightColors;
+/** A status colour. Each has a `<tone>Soft` background with AA contrast. */
+export type Tone = 'danger' | 'primary' | 'success' | 'warning';
+
+export const darkColors: Palette = {
+  ...lightColors,
+  background: '#12142A',
+  border: '#2D365E',
+  control: '#6B76A3',
+  danger: '#FF8FA1',
+  dangerSoft: '#4B2139',
+  hero: '#243C86',
+  muted: '#AAB4CE',
+  onPrimary: '#10142E',
+  primary: '#8FA5FF',
+  primarySoft: '#28336A',
+  scrim: '#000000B3',
+  shadow: '#00000024',
+  success: '#62D9A2',
+  successSoft: '#153E38',
+  surface: '#1C2343',
+  text: '#F5F6FC',
+  warning: '#FFC466',
+  warningFill: '#FFC466',
+  warningSoft: '#46361C',
+};

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { View } from 'react-native';
+
+import { useTheme } from '@/context/theme';
+
+export function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={{ backgroundColor: colors.border, height: 1 }} />;
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { metrics } from '@/assets/theme';
+import { Notice } from '@/components/molecules';
+import { useTheme } from '@/context/theme';
+import { translateError } from '@/i18n/errors';
+
+function announceMessage(message: string, type: 'danger' | 'success', duration: number): void {
+  showMessage({ duration, message, type });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function announceSuccess(message: string): void {
+  announceMessage(message, 'success', 2500);
+}
+
+export function announceError(errorCode: string): void {
+  announceMessage(translateError(errorCode), 'danger', 6000);
+}
+
+function Toast({ message }: MessageComponentProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.toast,
+        { boxShadow: `0 8px 20px -8px ${colors.scrim}`, marginTop: insets.top + 4 },
+      ]}
+    >
+      <Notice message={message.message} tone={message.type === 'danger' ? 'danger' : 'success'} />
+    </View>
+  );
+}
+
+export function Toasts(): ReactNode {
+  return <FlashMessage MessageComponent={Toast} position="top" />;
+}
+
+const styles = StyleSheet.create({
+  toast: { borderRadius: metrics.radius, marginHorizontal: metrics.gutter },
+});

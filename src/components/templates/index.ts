@@ -1,0 +1,3 @@
+export * from './ListScreen';
+export * from './ScreenFrame';
+export * from './ScrollScreen';

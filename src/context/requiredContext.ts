@@ -1,0 +1,12 @@
+import { type Context, use } from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<undefined | Value>,
+  name: string,
+): Value {
+  const value = use(context);
+  if (value === undefined) {
+    throw new Error(`${name} has no provider above this component`);
+  }
+  return value;
+}

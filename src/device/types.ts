@@ -1,0 +1,127 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+/** `inactive`: a system dialog or the app switcher covers the app. It does not lock. */
+export type AppStatus = 'active' | 'background' | 'inactive';
+
+export type AppLifecycle = {
+  getStatus: () => AppStatus;
+  subscribe: (listener: (status: AppStatus) => void) => Unsubscribe;
+  /** Consumes Android's Back button while subscribed. The latest listener takes precedence. */
+  subscribeToBackButton: (listener: () => void) => Unsubscribe;
+};
+
+export type SocketListeners = {
+  onClose: (code: number | undefined) => void;
+  onMessage: (data: string) => void;
+  onOpen: () => void;
+};
+
+export type Socket = { close: () => void; send: (data: string) => void };
+
+export type Network = {
+  httpAdapter: AxiosAdapter;
+  openSocket: (url: string, listeners: SocketListeners) => Socket;
+  /** Calls listener with the current state, then on every change. */
+  subscribe: (listener: (isConnected: boolean) => void) => Unsubscribe;
+};
+
+export type UnlockMethod = 'face' | 'fingerprint' | 'passcode';
+
+export type KeychainReadResult =
+  { secret: string; status: 'success' } | { status: 'cancelled' | 'failed' | 'missing' };
+
+/** One secret, released only after a biometric or passcode check. */
+export type Keychain = {
+  deleteSecret: () => Promise<void>;
+  /** Resolves to null if the device has no passcode. */
+  getUnlockMethod: () => Promise<null | UnlockMethod>;
+  readSecret: (promptTitle: string) => Promise<KeychainReadResult>;
+  /** Rejects if the user cancels the prompt that Android shows. */
+  writeSecret: (secret: string, promptTitle: string) => Promise<void>;
+};
+
+export type KeyValueStore = {
+  getAllKeys: () => string[];
+  getString: (key: string) => string | undefined;
+  remove: (key: string) => void;
+  /** Throws if the disk is full. */
+  set: (key: string, value: string) => void;
+};
+
+export type EncryptedStorage = {
+  /** Needs no key, so that a locked app can sign out. */
+  eraseStore: (storeId: string) => void;
+  openStore: (storeId: string, encryptionKey: string) => KeyValueStore;
+};
+
+/** Unencrypted: for ids and preferences only. */
+export type PlainStorage = {
+  getItem: (key: string) => Promise<null | string>;
+  removeItem: (key: string) => Promise<void>;
+  setItem: (key: string, value: string) => Promise<void>;
+};
+
+export type PermissionName = 'camera' | 'location' | 'notifications';
+export type PermissionState = 'denied' | 'granted' | 'undetermined';
+
+export type Permissions = {
+  check: (name: PermissionName) => Promise<PermissionState>;
+  openSettings: () => Promise<void>;
+  request: (name: PermissionName) => Promise<PermissionState>;
+};
+
+export type Coordinates = { lat: number; lng: number };
+
+export type Locator = {
+  /** Takes one new fix. Rejects if none arrives within 20 s. */
+  getPosition: () => Promise<Coordinates>;
+};
+
+/** Shown on the lock screen, so it never contains case data. */
+export type LocalNotification = { body: string; id: string; timestampMs: number; title: string };
+
+export type Notifier = {
+  cancel: (id: string) => Promise<void>;
+  /** Replaces a notification with the same id. A timestampMs in the past is ignored. */
+  schedule: (notification: LocalNotification) => Promise<void>;
+};
+
+export type DeepLinks = {
+  getInitialUrl: () => Promise<null | string>;
+  subscribe: (listener: (url: string) => void) => Unsubscribe;
+};
+
+export type QrScannerProps = {
+  /** Called for every camera frame that contains a code. */
+  onScan: (value: string) => void;
+};
+
+export type DateTimePickerProps = {
+  label: string;
+  maximumDate?: string;
+  mode: 'date' | 'time';
+  onCancel: () => void;
+  onConfirm: (value: string) => void;
+  /** `YYYY-MM-DD` or `HH:mm`, depending on mode. */
+  value: string;
+};
+
+/** Every native capability. The entry point passes the implementation to `<App>`. */
+export type Device = {
+  BlurCover: ComponentType;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  deepLinks: DeepLinks;
+  encryptedStorage: EncryptedStorage;
+  getLanguageCodes: () => string[];
+  keychain: Keychain;
+  lifecycle: AppLifecycle;
+  locator: Locator;
+  network: Network;
+  notifier: Notifier;
+  permissions: Permissions;
+  plainStorage: PlainStorage;
+  QrScanner: ComponentType<QrScannerProps>;
+};

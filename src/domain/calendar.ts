@@ -1,0 +1,71 @@
+// A date is `YYYY-MM-DD`, a time `HH:mm` and a month `YYYY-MM`, all in the organisation's time
+// zone. An instant is an ISO 8601 string with an offset.
+import { DateTime, Settings } from 'luxon';
+
+export const MINUTE_MS = 60_000;
+const MINUTES_PER_DAY = 24 * 60;
+
+declare module 'luxon' {
+  interface TSSettings {
+    throwOnInvalid: true;
+  }
+}
+Settings.throwOnInvalid = true;
+// Keeps digits Latin on phones whose locale uses another numbering system.
+Settings.defaultLocale = 'en-US';
+
+export function setOrganisationTimezone(timezone: string): void {
+  Settings.defaultZone = timezone;
+}
+
+/** Parses a date or a month. Calendar arithmetic needs no zone, and UTC avoids slow Intl calls. */
+export function parseDate(date: string): DateTime {
+  return DateTime.fromISO(date, { zone: 'utc' });
+}
+
+export function getCurrentDate(): string {
+  return DateTime.now().toISODate();
+}
+
+export function getCurrentInstant(): string {
+  return new Date().toISOString();
+}
+
+export function toLocalDate(instant: string): string {
+  return DateTime.fromISO(instant).toISODate();
+}
+
+export function toLocalTime(instant: string): string {
+  return DateTime.fromISO(instant).toFormat('HH:mm');
+}
+
+export function toInstant(date: string, time: string): string {
+  return DateTime.fromISO(`${date}T${time}`).toUTC().toISO();
+}
+
+export function toMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addDays(date: string, days: number): string {
+  return parseDate(date).plus({ days }).toISODate();
+}
+
+export function addMonths(month: string, months: number): string {
+  return toMonth(parseDate(month).plus({ months }).toISODate());
+}
+
+export function addMinutesToTime(time: string, minutes: number): string {
+  const total = (Number(time.slice(0, 2)) * 60 + Number(time.slice(3)) + minutes) % MINUTES_PER_DAY;
+  return [Math.floor(total / 60), total % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return parseDate(endDate).diff(parseDate(startDate), 'days').days;
+}
+
+export function countMinutesBetween(startInstant: string, endInstant: string): number {
+  return (Date.parse(endInstant) - Date.parse(startInstant)) / MINUTE_MS;
+}

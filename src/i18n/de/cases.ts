@@ -1,0 +1,33 @@
+import type * as en from '../en';
+
+export const cases: typeof en.cases = {
+  approvedUntil: 'bewilligt bis {{date}}',
+  caseLead: 'Fallführung: {{name}}',
+  emptyHint: 'Fälle erscheinen hier, sobald deine Leitung dich zuordnet.',
+  emptyTitle: 'Keine Fälle zugeordnet',
+  entries: 'Einträge',
+  helpTypes: {
+    other: 'Sonstige Leistung',
+    sgb11_45a: 'Unterstützung im Alltag (§ 45a SGB XI)',
+    sgb8_16: 'Förderung der Erziehung in der Familie (§ 16)',
+    sgb8_18: 'Begleiteter Umgang (§ 18)',
+    sgb8_20: 'Betreuung in Notsituationen (§ 20)',
+    sgb8_27: 'Flexible Hilfe zur Erziehung (§ 27)',
+    sgb8_28: 'Erziehungsberatung (§ 28)',
+    sgb8_29: 'Soziale Gruppenarbeit (§ 29)',
+    sgb8_30: 'Erziehungsbeistand (§ 30)',
+    sgb8_31: 'Sozialpädagogische Familienhilfe (§ 31)',
+    sgb8_35: 'Intensive sozialpädagogische Einzelbetreuung (§ 35)',
+    sgb8_35a: 'Eingliederungshilfe (§ 35a)',
+    sgb8_41: 'Hilfe für junge Volljährige (§ 41)',
+    sgb8_41a: 'Nachbetreuung (§ 41a)',
+    sgb9_78: 'Assistenzleistungen (§ 78 SGB IX)',
+  },
+  hoursLeft: '{{hours}} übrig',
+  hoursOver: '{{hours}} darüber',
+  noApproval: 'Kein Bewilligungszeitraum in diesem Monat',
+  noEntriesHint: 'Mit dem ersten Eintrag beginnt die Dokumentation dieses Falls.',
+  noEntriesTitle: 'Noch keine Einträge',
+  usedHours: 'Geleistete Stunden',
+  usedOfGranted: '{{used}} von {{granted}}',
+};

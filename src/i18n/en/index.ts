@@ -1,0 +1,6 @@
+export * from './auth';
+export * from './cases';
+export * from './common';
+export * from './entries';
+export * from './sync';
+export * from './today';

@@ -1,0 +1,79 @@
+// Month and weekday names come from the translations, because Hermes lacks parts of Intl.
+import {
+  addMinutesToTime,
+  countDaysBetween,
+  getCurrentDate,
+  parseDate,
+  toLocalDate,
+  toLocalTime,
+} from '@/domain/calendar';
+
+import type { common } from './en';
+
+import { i18n } from '.';
+
+type DatePattern = keyof typeof common.datePatterns;
+
+function getCalendarName(list: keyof typeof common.calendarNames, ordinal: number): string {
+  return i18n.t(`common.calendarNames.${list}`).split(' ')[ordinal - 1] ?? '';
+}
+
+/** Formats a date (`YYYY-MM-DD`) or a month (`YYYY-MM`). */
+export function formatDate(date: string, pattern: DatePattern = 'full'): string {
+  const { day, month, weekday, year } = parseDate(date);
+  return i18n.t(`common.datePatterns.${pattern}`, {
+    day,
+    month: getCalendarName('months', month),
+    monthShort: getCalendarName('monthsShort', month),
+    paddedDay: date.slice(8),
+    paddedMonth: date.slice(5, 7),
+    weekday: getCalendarName('weekdays', weekday),
+    weekdayShort: getCalendarName('weekdaysShort', weekday),
+    year,
+  });
+}
+
+/** Returns "Today", "Yesterday" or "Tomorrow" where they apply, and adds the year to distant dates. */
+export function formatRelativeDate(date: string, pattern: DatePattern = 'weekdayShort'): string {
+  const dayOffset = countDaysBetween(getCurrentDate(), date);
+  const nearbyDay = (['yesterday', 'today', 'tomorrow'] as const)[dayOffset + 1];
+  if (nearbyDay) {
+    return i18n.t(`common.${nearbyDay}`);
+  }
+  return formatDate(date, Math.abs(dayOffset) > 180 ? 'full' : pattern);
+}
+
+export function formatInstant(instant: string): string {
+  return `${formatRelativeDate(toLocalDate(instant))}, ${toLocalTime(instant)}`;
+}
+
+export function formatTimeRange(startTime: string, durationMinutes: number): string {
+  return `${startTime}–${addMinutesToTime(startTime, durationMinutes)}`;
+}
+
+/** The length of one visit: "1 h 15 min". */
+export function formatDuration(minutes: number): string {
+  const hoursPart = minutes >= 60 ? `${Math.floor(minutes / 60)} h` : '';
+  const minutesPart = minutes % 60 > 0 || minutes === 0 ? `${minutes % 60} min` : '';
+  return `${hoursPart} ${minutesPart}`.trim();
+}
+
+/** A total without its unit: "18:30". */
+export function formatHourCount(minutes: number): string {
+  const magnitude = Math.abs(minutes);
+  return `${minutes < 0 ? '−' : ''}${Math.floor(magnitude / 60)}:${String(magnitude % 60).padStart(2, '0')}`;
+}
+
+/** A total: "18:30 h". */
+export function formatHours(minutes: number): string {
+  return `${formatHourCount(minutes)} h`;
+}
+
+/** A time-account balance: "+2:45 h". */
+export function formatBalance(minutes: number): string {
+  return `${minutes > 0 ? '+' : ''}${formatHours(minutes)}`;
+}
+
+export function formatMoney(cents: number): string {
+  return (cents / 100).toLocaleString(i18n.language, { currency: 'EUR', style: 'currency' });
+}
