@@ -1,0 +1,92 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Device } from '@/device/types';
+import type { EntryDraft } from '@/domain/entryForm';
+import type { Credentials } from '@/domain/types';
+
+import { type ApiClient, createApiClient } from '@/data/client';
+import { createQueryClient } from '@/data/queryClient';
+import { setOrganisationTimezone } from '@/domain/calendar';
+import { persistQueryCache } from '@/sync/cachePersistence';
+import { Outbox } from '@/sync/outbox';
+import { PersistentCollection } from '@/sync/persistentCollection';
+import { ReplayQueue } from '@/sync/replayQueue';
+
+import { maintainOutboxIndex } from './outboxIndex';
+import { buildAccountId, buildStoreId } from './storeIds';
+
+/** Everything that belongs to one signed-in user. Nothing in it is shared with the next user. */
+export type UserSession = {
+  api: ApiClient;
+  close: () => void;
+  drafts: PersistentCollection<EntryDraft>;
+  outbox: Outbox;
+  queryClient: QueryClient;
+  /** Sync runs only while the app is unlocked and connected. */
+  setSyncEnabled: (isEnabled: boolean) => void;
+  /** Sends the queued records, then refetches what is on screen. */
+  syncNow: () => Promise<void>;
+};
+
+type SessionOptions = {
+  apiOrigin: string;
+  credentials: Credentials;
+  device: Device;
+  onUnauthenticated: () => void;
+};
+
+export function openUserSession({
+  apiOrigin,
+  credentials,
+  device,
+  onUnauthenticated,
+}: SessionOptions): UserSession {
+  const { organisation, storageKey, token } = credentials;
+  const { openStore } = device.encryptedStorage;
+  const accountId = buildAccountId(credentials);
+  setOrganisationTimezone(organisation.timezone);
+
+  const api = createApiClient({
+    adapter: device.network.httpAdapter,
+    apiOrigin,
+    onUnauthenticated,
+    token,
+  });
+  const queryClient = createQueryClient();
+  const outbox = new Outbox(openStore(buildStoreId(accountId, 'outbox'), storageKey));
+  const drafts = new PersistentCollection<EntryDraft>(
+    openStore(buildStoreId(accountId, 'drafts'), storageKey),
+    (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt),
+  );
+  const recordQueue = new ReplayQueue('records', outbox, { api, device, queryClient });
+  const fileQueue = new ReplayQueue('files', outbox, { api, device, queryClient });
+  const subscriptions = [
+    persistQueryCache(queryClient, openStore(buildStoreId(accountId, 'cache'), storageKey)),
+    maintainOutboxIndex(outbox, device.plainStorage, accountId),
+  ];
+
+  function setSyncEnabled(isEnabled: boolean): void {
+    recordQueue.setEnabled(isEnabled);
+    fileQueue.setEnabled(isEnabled);
+  }
+
+  return {
+    api,
+    close() {
+      setSyncEnabled(false);
+      for (const unsubscribe of subscriptions) {
+        unsubscribe();
+      }
+      queryClient.clear();
+    },
+    drafts,
+    outbox,
+    queryClient,
+    setSyncEnabled,
+    async syncNow() {
+      void fileQueue.replayItems();
+      await recordQueue.replayItems();
+      await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import type { Entry } from '@/domain/types';
+
+import type { EntryOperation } from './operations/entry';
+import type { Outbox, OutboxItem } from './outbox';
+
+export function isEntryItem(item: OutboxItem): item is OutboxItem<EntryOperation> {
+  return item.operation.kind === 'entry';
+}
+
+export function selectEntryItems(
+  items: OutboxItem[],
+  entryId: string,
+): OutboxItem<EntryOperation>[] {
+  return items
+    .filter((item) => isEntryItem(item))
+    .filter((item) => item.operation.entry.id === entryId);
+}
+
+/** Deletes the refused first item last, so that an interruption leaves the others blocked. */
+function deleteItems(outbox: Outbox, items: OutboxItem[]): void {
+  for (const item of [...items].reverse()) {
+    outbox.delete(item.id);
+  }
+}
+
+export function discardEntryItems(outbox: Outbox, entryId: string): void {
+  deleteItems(outbox, selectEntryItems(outbox.getAll(), entryId));
+}
+
+/** Replaces all queued items of entry by one. The new item is stored before the others go. */
+export function replaceEntryItems(outbox: Outbox, entry: Entry): void {
+  const supersededItems = selectEntryItems(outbox.getAll(), entry.id);
+  outbox.enqueue({ entry, kind: 'entry' });
+  deleteItems(outbox, supersededItems);
+}
+
+/** Queues a save or a deletion. A change to an entry whose item failed supersedes that item. */
+export function enqueueEntry(outbox: Outbox, entry: Entry): void {
+  const [firstItem] = selectEntryItems(outbox.getAll(), entry.id);
+  if (firstItem?.state !== 'failed') {
+    outbox.enqueue({ entry, kind: 'entry' });
+    return;
+  }
+  const { version } = firstItem.operation.entry;
+  if (entry.deleted && version === 1) {
+    discardEntryItems(outbox, entry.id);
+  } else {
+    replaceEntryItems(outbox, { ...entry, version });
+  }
+}
