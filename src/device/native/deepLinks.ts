@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+
+import type { DeepLinks } from '../types';
+
+export const deepLinks: DeepLinks = {
+  getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,73 @@
+import type { ComponentType, ReactNode } from 'react';
+
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+
+import { OverlayHost, Toasts } from '@/components/organisms';
+import { useTheme } from '@/context/theme';
+import { ProfileScreen } from '@/screens/Profile';
+import { useStoreSelector } from '@/store';
+
+import type { ScreenRegistry, StackRoutes } from './types';
+import type { CaseLink } from './useCaseLink';
+
+import { caseScreens } from './routes/cases';
+import { documentationScreens } from './routes/documentation';
+import { TabNavigator } from './TabNavigator';
+
+const SCREENS: ScreenRegistry<StackRoutes> = {
+  ...caseScreens,
+  ...documentationScreens,
+  Profile: { component: ProfileScreen },
+  Tabs: { component: TabNavigator },
+};
+
+const NativeStack = createNativeStackNavigator();
+
+export function StackNavigator({
+  caseLink: { caseId, clearLink },
+}: {
+  caseLink: CaseLink;
+}): ReactNode {
+  const { colors, scheme } = useTheme();
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const isUnlocked = useStoreSelector((state) => state.session.status === 'unlocked');
+
+  useEffect(() => {
+    if (caseId && isUnlocked) {
+      navigationRef.dispatch(StackActions.push('CaseDetail', { caseId }));
+      clearLink();
+    }
+  }, [caseId, clearLink, isUnlocked, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: colors.background },
+        dark: scheme === 'dark',
+      }}
+    >
+      <OverlayHost>
+        <NativeStack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+          {Object.entries(SCREENS).map(([name, { component, options }]) => (
+            <NativeStack.Screen
+              component={component as ComponentType}
+              key={name}
+              name={name}
+              options={options}
+            />
+          ))}
+        </NativeStack.Navigator>
+      </OverlayHost>
+      <Toasts />
+    </NavigationContainer>
+  );
+}
