@@ -1,0 +1,103 @@
+import type { Entry } from '@/domain/types';
+
+import { getCurrentDate, getCurrentInstant } from '@/domain/calendar';
+import { sortNewestFirst } from '@/domain/entries';
+
+import { buildEntry } from '../factories';
+import { canReadEntry } from './database';
+import { authorizeCase, type FakeRequest, Refusal, type RouteHandler } from './request';
+
+function writeVersion({ database, user }: FakeRequest, entry: Entry, baseVersion: number) {
+  const savedEntry = {
+    ...entry,
+    updatedAt: getCurrentInstant(),
+    updatedById: user.id,
+    version: baseVersion + 1,
+  };
+  database.entries.set(entry.id, savedEntry);
+  database.revisions.push(savedEntry);
+  return savedEntry;
+}
+
+function changeEntry(
+  request: FakeRequest,
+  entry: Entry,
+  baseVersion: number,
+  changes: Partial<Entry>,
+) {
+  const { database, user } = request;
+  if (user.role === 'worker' && entry.workerId !== user.id) {
+    throw new Refusal(403, 'no_access');
+  }
+  const expectedFields = {
+    ...changes,
+    id: entry.id,
+    updatedById: user.id,
+    version: baseVersion + 1,
+  };
+  const isReplay = database.revisions.some((revision) =>
+    Object.entries(expectedFields).every(([name, value]) => revision[name] === value),
+  );
+  if (isReplay || (entry.deleted && changes.deleted)) {
+    return entry;
+  }
+  if (entry.lockReason) {
+    throw new Refusal(422, 'entry_locked');
+  }
+  if (entry.version !== baseVersion) {
+    throw new Refusal(409, 'version_conflict', { current: entry });
+  }
+  return writeVersion(request, { ...entry, ...changes }, baseVersion);
+}
+
+export const entryRoutes: Record<string, RouteHandler> = {
+  'DELETE /entries/{id}'(request) {
+    const entry = request.database.entries.get(request.pathIds[0]);
+    authorizeCase(request, entry?.caseId);
+    return changeEntry(request, entry, Number(request.query.version), { deleted: true });
+  },
+  'GET /cases/{id}/entries'(request) {
+    const { database, pathIds, query, user } = request;
+    const caseFile = authorizeCase(request, pathIds[0]);
+    const entries = [...database.entries.values()].filter(
+      (entry) =>
+        entry.caseId === caseFile.id &&
+        canReadEntry(database, user, entry) &&
+        (!query.goalId || entry.goalId === query.goalId),
+    );
+    return { items: sortNewestFirst(entries), nextCursor: null };
+  },
+  'GET /entries/{id}/history'({ database, pathIds, user }) {
+    const current = database.entries.get(pathIds[0]);
+    if (!current || !canReadEntry(database, user, current)) {
+      throw new Refusal(403, 'no_access');
+    }
+    const revisions = database.revisions.filter(
+      (revision) =>
+        revision.id === current.id &&
+        revision.version < current.version &&
+        canReadEntry(database, user, revision),
+    );
+    return { current, revisions: revisions.reverse() };
+  },
+  'PUT /entries/{id}'(request) {
+    const { version, ...content } = request.body;
+    const [id] = request.pathIds;
+    const caseFile = authorizeCase(request, content.caseId);
+    if (content.date > getCurrentDate()) {
+      throw new Refusal(422, 'future_date');
+    }
+    const entry = request.database.entries.get(id);
+    if (entry) {
+      return changeEntry(request, entry, version, { ...content, deleted: false });
+    }
+    if (caseFile.status !== 'active') {
+      throw new Refusal(422, 'case_closed');
+    }
+    return writeVersion(
+      request,
+      buildEntry({ ...content, id, workerId: request.user.id }),
+      version,
+    );
+  },
+};
