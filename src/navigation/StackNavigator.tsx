@@ -17,11 +17,21 @@ import { useStoreSelector } from '@/store';
 import type { ScreenRegistry, StackRoutes } from './types';
 import type { CaseLink } from './useCaseLink';
 
+import { billingScreens } from './routes/billing';
 import { caseScreens } from './routes/cases';
 import { documentationScreens } from './routes/documentation';
+import { fileScreens } from './routes/files';
+import { syncScreens } from './routes/sync';
+import { teamScreens } from './routes/team';
+import { timeScreens } from './routes/time';
 import { TabNavigator } from './TabNavigator';
 
 const SCREENS: ScreenRegistry<StackRoutes> = {
+  ...billingScreens,
+  ...fileScreens,
+  ...syncScreens,
+  ...teamScreens,
+  ...timeScreens,
   ...caseScreens,
   ...documentationScreens,
   Profile: { component: ProfileScreen },

@@ -2,9 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import UsersRound from 'lucide-react-native/icons/users-round';
 
+import { BillingScreen } from '@/screens/Billing';
 import { CasesScreen } from '@/screens/Cases';
+import { TeamScreen } from '@/screens/Team';
+import { TimeScreen } from '@/screens/Time';
 import { TodayScreen } from '@/screens/Today';
 
 import type { TabName } from './types';
@@ -19,4 +25,7 @@ export type TabDefinition = {
 export const TABS: TabDefinition[] = [
   { component: TodayScreen, icon: CalendarCheck, name: 'Today' },
   { component: CasesScreen, icon: FolderOpen, name: 'Cases' },
+  { component: TimeScreen, icon: Clock, name: 'Time' },
+  { component: TeamScreen, icon: UsersRound, managersOnly: true, name: 'Team' },
+  { component: BillingScreen, icon: ReceiptEuro, managersOnly: true, name: 'Billing' },
 ];

@@ -111,8 +111,10 @@ export class ReplayQueue {
   /** Removes item or marks it as refused. Rejects on a transient error. */
   private async sendItem(item: OutboxItem): Promise<void> {
     try {
-      await getHandler(item.operation).send(item.operation, this.context);
+      const handler = getHandler(item.operation);
+      await handler.send(item.operation, this.context);
       this.outbox.delete(item.id);
+      handler.releaseResources?.(item.operation, this.context.device);
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;

@@ -14,6 +14,8 @@ export type OperationHandler<Payload> = {
   /** Whether operation must wait for unsentItem: an earlier item of its queue or any of the other. */
   dependsOn: (operation: Payload, unsentItem: OutboxItem) => boolean;
   queue: QueueName;
+  /** Deletes what operation stored outside the outbox, after its item was sent or discarded. */
+  releaseResources?: (operation: Payload, device: Device) => void;
   /** Sends operation, idempotently, and writes the result to the cache. */
   send: (operation: Payload, context: SendContext) => Promise<void>;
 };

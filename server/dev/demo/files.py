@@ -1,0 +1,7 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fallnah.config import Settings
+
+
+async def seed_files(session: AsyncSession, settings: Settings) -> None:
+    pass

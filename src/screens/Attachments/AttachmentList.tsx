@@ -1,0 +1,4 @@
+import type { FC } from 'react';
+
+export const AttachmentList: FC<{ caseId: string; entryId?: string; readOnly: boolean }> = () =>
+  null;
