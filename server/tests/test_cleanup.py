@@ -13,6 +13,7 @@ from fallnah.media import get_file_path, store_file
 from fallnah.models.accounts import Invite, UserSession
 from tests.billing.helpers import create_billable_case, review_and_create_invoice
 from tests.factories import fetch_all, insert_row, session_factory
+from tests.service_records.signing import create_month_entry, sign_entries
 
 
 @pytest.fixture(autouse=True)
@@ -78,3 +79,15 @@ async def test_no_file_is_deleted_if_the_database_references_none(settings, medi
     await run_cleanup(settings)
 
     assert path.exists()
+
+
+async def test_files_of_a_service_record_are_kept(
+    settings, media_directory, referenced_path, worker_client, case, worker
+):
+    await sign_entries(worker_client, case, [await create_month_entry(case, worker)])
+
+    with time_machine.travel(get_current_instant() + dt.timedelta(days=8)):
+        await run_cleanup(settings)
+
+    signature_and_pdf = set(media_directory.glob("*/*")) - {referenced_path}
+    assert len(signature_and_pdf) == 2

@@ -1,5 +1,6 @@
 import asyncio
 import datetime as dt
+import itertools
 from uuid import uuid4
 
 import pytest
@@ -45,12 +46,10 @@ async def reviewed_months(manager_client, worker):
 
 
 def fail_second_file_write(monkeypatch):
-    write_count = 0
+    write_numbers = itertools.count(1)
 
     def store_file_or_fail(media_directory, content):
-        nonlocal write_count
-        write_count += 1
-        if write_count == 2:
+        if next(write_numbers) == 2:
             raise OSError("No space left on device")
         return store_file(media_directory, content)
 

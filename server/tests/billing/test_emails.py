@@ -185,3 +185,12 @@ async def test_nothing_is_sent_without_verified_tls(
 def test_smtp_host_requires_a_sender(tmp_path):
     with pytest.raises(ValidationError, match="SMTP_HOST and SMTP_SENDER"):
         MailSettings(database_url="", media_directory=tmp_path, smtp_host="127.0.0.1")
+
+
+async def test_recipient_domain_with_umlaut_is_encoded(manager_client, case, invoice, smtp_server):
+    await update_by_id(WelfareOffice, case.welfare_office_id, email="amt@köln.example.org")
+    await post_email(manager_client, invoice)
+
+    await send_due_emails(smtp_server.settings)
+
+    assert [message["To"] for message in smtp_server.messages] == ["amt@xn--kln-sna.example.org"]

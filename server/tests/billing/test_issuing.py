@@ -1,8 +1,10 @@
+import psycopg
 import pytest
 import time_machine
 from sqlalchemy import event
 
 from fallnah.billing import queries
+from fallnah.changes import CHANGE_CHANNEL, Change
 from fallnah.models.organisations import Organisation, WelfareOffice
 from tests.billing.helpers import (
     MONTH,
@@ -23,6 +25,7 @@ from tests.billing.helpers import (
     review_and_create_invoice,
     update_by_id,
 )
+from tests.concurrency import TIMEOUT_SECONDS
 from tests.factories import build_entry_body, insert_row, update_row
 
 
@@ -202,3 +205,20 @@ async def test_query_count_does_not_grow_with_the_case_count(app, manager_client
         return len(statements)
 
     assert await count_queries(2) == await count_queries(6)
+
+
+async def test_case_members_are_notified_of_the_locks(
+    manager_client, settings, case, case_lead, worker, other_worker, entries
+):
+    await review_all_lines(manager_client)
+    with psycopg.connect(settings.database_url, autocommit=True) as listener:
+        listener.execute(f"LISTEN {CHANGE_CHANNEL}")
+
+        await create_invoices(manager_client)
+
+        notifications = list(listener.notifies(timeout=TIMEOUT_SECONDS, stop_after=2))
+    changes = [Change.model_validate_json(notification.payload) for notification in notifications]
+    assert {change.topic: set(change.user_ids) for change in changes} == {
+        "billing": set(),
+        f"cases/{case.id}": {case_lead.id, worker.id, other_worker.id},
+    }

@@ -22,6 +22,7 @@ async def test_invoice_has_the_mandatory_fields(manager_client, settings, entrie
         *("Jugendhilfe Lindenhof", "Lindenstraße 12", "44137 Dortmund"),
         *("Jugendamt Nord", "Ostwall 64", "44135 Dortmund"),
         *("314/5700/1234", "DE89 3704 0044 0532 0130 00"),
+        "Rechnungsnummer Rechnungsdatum Leistungsmonat Aktenzeichen",
         *("2026-0001", "02.11.2026", "02.12.2026", "Oktober 2026"),
         *("JA-2026-0412", "Sozialpädagogische Familienhilfe"),
         *("7,25 Std. 62,50 € 453,13 €", "6,00 Std. 65,00 € 390,00 €", "843,13 €"),
@@ -60,3 +61,24 @@ async def test_cancellation_repeats_the_original_with_negated_amounts(
         *("JA-2026-0412", "-7,25 Std. 62,50 € -453,13 €", "-843,13 €"),
     ]
     assert [fragment for fragment in expected_fragments if fragment not in pdf_text] == []
+
+
+@pytest.mark.parametrize("value", ["W" * 300, "a\n" * 150], ids=["one_word", "many_lines"])
+async def test_texts_of_maximum_length_are_rendered(manager_client, settings, case, entries, value):
+    name = value[:120]
+    await update_by_id(
+        Organisation, case.org_id, name=name, address=value, vat_exemption_note=value
+    )
+    await update_by_id(WelfareOffice, case.welfare_office_id, name=name, address=value)
+    await update_row(case, client_ref=name)
+
+    invoice = await review_and_create_invoice(manager_client)
+
+    assert "Gesamtbetrag 843,13 €" in extract_text(read_pdf(settings, invoice))
+
+
+async def test_only_managers_download_the_pdf(manager_client, worker_client, settings, invoice):
+    url = f"/files/{invoice['pdfFileKey']}"
+
+    assert (await manager_client.get(url)).content == read_pdf(settings, invoice)
+    assert (await worker_client.get(url)).status_code == 403

@@ -3,6 +3,8 @@
 from email.headerregistry import Address
 from email.message import EmailMessage
 
+from email_validator import validate_email
+
 from fallnah.billing.pdf import get_document_name
 from fallnah.config import MailSettings
 from fallnah.dates import get_current_instant
@@ -17,10 +19,12 @@ def build_message(email: InvoiceEmail, invoice: Invoice, settings: MailSettings)
     subject = f"{document_name} {invoice.number} für {format_month_name(invoice.month)}"
     single_line_name = " ".join(invoice.provider_name.split())
     sender = Address(single_line_name, addr_spec=settings.smtp_sender)
+    # ascii_email encodes a domain with umlauts, which a server without SMTPUTF8 would refuse.
+    recipient = validate_email(email.recipient, check_deliverability=False)
 
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = email.recipient
+    message["To"] = recipient.ascii_email or recipient.normalized
     message["Subject"] = subject
     message["Date"] = get_current_instant()
     message["Message-ID"] = f"<{email.id}@{sender.domain}>"

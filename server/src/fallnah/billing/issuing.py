@@ -3,6 +3,8 @@
 import datetime as dt
 from collections import defaultdict
 from collections.abc import Collection
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -19,7 +21,7 @@ from fallnah.billing.pdf import render_invoice
 from fallnah.billing.queries import load_invoices
 from fallnah.billing.rules import derive_payment_status, find_missing_details
 from fallnah.billing.schemas import BilledCase, BillingLineResponse, InvoiceList
-from fallnah.changes import CHANGE_CHANNEL, Change, publish_change
+from fallnah.changes import CHANGE_CHANNEL, Change, publish_change, split_recipients
 from fallnah.dates import get_current_date, get_current_instant
 from fallnah.media import store_file
 from fallnah.models.billing import BillingReview, Invoice, InvoicePosition
@@ -90,7 +92,8 @@ async def lock_reviewed_entries(
             build_month_filter(month),
             IS_UNBILLED,
         )
-        .order_by(Entry.date, Entry.start_time, Entry.id)
+        # Signing a service record locks entries in the same order, which prevents a deadlock.
+        .order_by(Entry.id)
         .with_for_update(of=Entry, key_share=True)
     )
     entry_dates: EntryDatesByCase = defaultdict(dict)
@@ -142,13 +145,21 @@ async def issue_drafts(
 ) -> None:
     issue_date = get_current_date(organisation.timezone)
     numbers = await allocate_numbers(session, organisation.id, issue_date.year, len(drafts))
-    for (invoice, line), number in zip(drafts.items(), numbers, strict=True):
+    for invoice, number in zip(drafts, numbers, strict=True):
         invoice.number = number
         invoice.status = derive_payment_status(invoice.amount_cents, paid_cents=0)
         invoice.issue_date = issue_date
         invoice.due_date = issue_date + dt.timedelta(days=organisation.payment_term_days)
-        pdf = await run_in_threadpool(render_invoice, invoice, line.positions)
-        invoice.pdf_file_key = await run_in_threadpool(store_file, media_directory, pdf)
+    file_keys = await run_in_threadpool(store_pdfs, drafts, media_directory)
+    for invoice, file_key in zip(drafts, file_keys, strict=True):
+        invoice.pdf_file_key = file_key
+
+
+def store_pdfs(invoices: LinesByInvoice, media_directory: Path) -> list[UUID]:
+    """Return the file keys. Other threads flush each file while this one renders the next."""
+    pdfs = (render_invoice(invoice, line.positions) for invoice, line in invoices.items())
+    with ThreadPoolExecutor() as executor:
+        return list(executor.map(partial(store_file, media_directory), pdfs))
 
 
 async def insert_invoices(session: AsyncSession, invoices: LinesByInvoice) -> None:
@@ -188,8 +199,9 @@ async def publish_case_changes(
     for case_id, user_id in await session.execute(leads.union(workers)):
         member_ids[case_id].append(user_id)
     payloads = [
-        Change(org_id=org_id, topic=f"cases/{case_id}", user_ids=user_ids).model_dump_json()
+        Change(org_id=org_id, topic=f"cases/{case_id}", user_ids=recipients).model_dump_json()
         for case_id, user_ids in member_ids.items()
+        for recipients in split_recipients(user_ids)
     ]
     payload = func.unnest(literal(payloads, ARRAY(Text)))
     await session.execute(select(func.pg_notify(CHANGE_CHANNEL, payload)))

@@ -21,7 +21,7 @@ from fallnah.pdf.text import build_paragraph
 
 # These heights put the recipient into the window of a DIN 5008 form B envelope.
 LETTERHEAD_ROW_HEIGHTS = (42 * mm, 36 * mm)
-LETTERHEAD_COLUMN_WIDTHS = (CONTENT_WIDTH - 75 * mm, 35 * mm, 40 * mm)
+LETTERHEAD_COLUMN_WIDTHS = (CONTENT_WIDTH - 78 * mm, 40 * mm, 38 * mm)
 POSITION_COLUMN_WIDTHS = (12 * mm, CONTENT_WIDTH - 97 * mm, 27 * mm, 28 * mm, 30 * mm)
 
 
@@ -119,17 +119,15 @@ def build_letterhead(invoice: Invoice) -> Flowable:
 
 def build_position_table(invoice: Invoice, positions: Sequence[PositionResponse]) -> Flowable:
     rows = [build_row(["Pos.", "Leistung"], ["Umfang", "Stundensatz", "Betrag"], bold=True)]
+    service_name = HELP_TYPE_NAMES[invoice.help_type].replace(" (§", "\n(§")
     for position_number, position in enumerate(positions, start=1):
-        description = (
-            f"{HELP_TYPE_NAMES[invoice.help_type]}\n"
-            f"{format_date(position.start_date)} bis {format_date(position.end_date)}"
-        )
+        dates = f"{format_date(position.start_date)} bis {format_date(position.end_date)}"
         figures = [
             format_hours(position.minutes),
             format_money(position.rate_cents),
             format_money(position.amount_cents),
         ]
-        rows.append(build_row([str(position_number), description], figures))
+        rows.append(build_row([str(position_number), f"{service_name}\n{dates}"], figures))
     total = format_money(invoice.amount_cents)
     rows.append(build_row(["", "Gesamtbetrag"], ["", "", total], bold=True))
     return Table(
