@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
 import { BillingScreen } from '@/screens/Billing';
@@ -27,5 +27,5 @@ export const TABS: TabDefinition[] = [
   { component: CasesScreen, icon: FolderOpen, name: 'Cases' },
   { component: TimeScreen, icon: Clock, name: 'Time' },
   { component: TeamScreen, icon: UsersRound, managersOnly: true, name: 'Team' },
-  { component: BillingScreen, icon: ReceiptEuro, managersOnly: true, name: 'Billing' },
+  { component: BillingScreen, icon: ReceiptText, managersOnly: true, name: 'Billing' },
 ];
