@@ -10,3 +10,11 @@ export async function putAppointment(
   const { data } = await api.put<Appointment>(`/appointments/${appointmentId}`, request);
   return requireAcknowledgement(data, appointmentId);
 }
+
+export async function fetchCaseAppointments(
+  api: ApiClient,
+  caseId: string,
+): Promise<Schemas['AppointmentList']> {
+  const { data } = await api.get<Schemas['AppointmentList']>(`/cases/${caseId}/appointments`);
+  return data;
+}
