@@ -1,6 +1,6 @@
 import type { ApprovalPeriod, CaseFile } from './types';
 
-import { toMonth } from './calendar';
+import { addMonths, getCurrentDate, toMonth } from './calendar';
 
 const WARNING_PERCENT = 90;
 
@@ -40,4 +40,20 @@ export function calculateMonthUsage(caseFile: CaseFile, date: string): MonthUsag
   const grantedMinutes = period?.grantedMinutesPerMonth ?? 0;
   const percent = grantedMinutes > 0 ? Math.floor((usedMinutes * 100) / grantedMinutes) : 0;
   return { level: getUsageLevel(percent), month, percent, period, usedMinutes };
+}
+
+/** The snapshot has the used minutes of the current and the previous month only. */
+export function isSnapshotMonth(month: string): boolean {
+  return month >= addMonths(toMonth(getCurrentDate()), -1);
+}
+
+/** Keeps the totals of workingCase, which include unsent entries, and adds the earlier months. */
+export function addEarlierUsage(workingCase: CaseFile, fetchedCase: CaseFile): CaseFile {
+  const earlierUsage = Object.entries(fetchedCase.usedMinutesByMonth).filter(
+    ([month]) => !isSnapshotMonth(month),
+  );
+  return {
+    ...workingCase,
+    usedMinutesByMonth: { ...workingCase.usedMinutesByMonth, ...Object.fromEntries(earlierUsage) },
+  };
 }
