@@ -1,8 +1,6 @@
 """Development server: `python -m dev`. Prepares the database, then serves the API."""
 
 import asyncio
-import os
-import secrets
 import signal
 import sys
 import tempfile
@@ -15,29 +13,11 @@ import uvicorn
 from dev.databases import create_temporary_database, get_database_url, prepare_database
 from dev.demo import seed_demo_data
 from dev.demo.provider import LENA
+from dev.settings import DATA_DIRECTORY, export_settings
 from fallnah.auth.service import create_sign_in_code
 from fallnah.cli import print_sign_in_code
 from fallnah.config import Settings
 from fallnah.database import begin_standalone_transaction
-
-DATA_DIRECTORY = Path(__file__).parent.parent / ".dev-data"
-
-
-def load_jwt_secret(data_directory: Path) -> str:
-    """Return a random secret that is kept in data_directory, so sessions survive a restart."""
-    path = data_directory / "jwt-secret"
-    if not path.exists():
-        data_directory.mkdir(exist_ok=True)
-        path.write_text(secrets.token_hex(32))
-    return path.read_text()
-
-
-def export_settings(database_url: str, data_directory: Path) -> Settings:
-    """Put the settings into the environment, where uvicorn's reloading subprocess reads them."""
-    os.environ["DATABASE_URL"] = database_url
-    os.environ["JWT_SECRET"] = load_jwt_secret(data_directory)
-    os.environ["MEDIA_DIRECTORY"] = str(data_directory / "media")
-    return Settings()
 
 
 async def prepare_demo(settings: Settings) -> None:
