@@ -49,3 +49,25 @@ function buildNumberSchema(parseText: (text: string) => ParseResult): z.ZodType<
 export const amountInputSchema = buildNumberSchema(parseCents);
 /** Turns typed hours into minutes. */
 export const hoursInputSchema = buildNumberSchema(parseMinutes);
+
+/** Turns a typed whole number from minimum to maximum into a number. Anything else is errorCode. */
+export function buildIntegerInputSchema(
+  minimum: number,
+  maximum: number,
+  errorCode: string,
+): z.ZodType<number, string> {
+  return buildNumberSchema((text) => {
+    const value = Number(text);
+    return /^\s*\d+\s*$/.test(text) && minimum <= value && value <= maximum ? value : errorCode;
+  });
+}
+
+/** Turns blank text into null and parses any other text with schema. */
+export function buildOptionalInputSchema(
+  schema: z.ZodType<number, string>,
+): z.ZodType<null | number, string> {
+  return z
+    .string()
+    .transform((text) => (text.trim() === '' ? null : text))
+    .pipe(schema.nullable());
+}
