@@ -1,5 +1,7 @@
 """Refusals that services raise. `message` never contains case content, a code or a token."""
 
+from uuid import UUID
+
 from pydantic import BaseModel
 
 
@@ -27,10 +29,13 @@ class NoAccessError(ApiError):
 class VersionConflictError(ApiError):
     """The only use of status 409. The body carries the server's version as `current`."""
 
-    def __init__(self, base_version: int, current_version: int, current: BaseModel) -> None:
+    def __init__(
+        self, base_version: int, current_version: int, current: BaseModel, case_id: UUID
+    ) -> None:
         message = f"version must be {current_version}, got {base_version}"
         super().__init__(409, "version_conflict", message)
         self.body["current"] = current.model_dump(mode="json", by_alias=True)
+        self.case_id = case_id
 
 
 class RuleViolationError(ApiError):

@@ -3,8 +3,10 @@ from uuid import uuid4
 
 import asyncpg
 import pytest
+from sqlalchemy import select
 
 from fallnah.changes import CHANGE_CHANNEL, Change
+from fallnah.models.access_log import AccessLog
 from tests.cases.bodies import build_case_body, build_period
 from tests.factories import (
     build_entry_body,
@@ -12,6 +14,7 @@ from tests.factories import (
     create_goal,
     create_organisation,
     create_user,
+    fetch_all,
     update_row,
 )
 
@@ -117,6 +120,44 @@ async def test_one_of_two_simultaneous_edits_conflicts_with_the_other(
     saved, conflict = sorted(responses, key=lambda response: response.status_code)
     assert (saved.status_code, conflict.status_code) == (200, 409)
     assert conflict.json()["current"] == saved.json()
+
+
+async def test_conflict_logs_a_view_of_the_returned_case(manager_client, case):
+    await update_row(case, version=2)
+
+    response = await put_case(manager_client, case)
+
+    assert response.status_code == 409
+    assert await fetch_all(select(AccessLog.action).where(AccessLog.case_id == case.id)) == ["view"]
+
+
+async def test_retried_creation_stores_one_case_with_the_newest_input(manager_client, case):
+    case_id = str(uuid4())
+    await post_case(manager_client, case, id=case_id, name="First")
+
+    await post_case(manager_client, case, id=case_id, name="Second")
+
+    cases = (await manager_client.get("/sync/snapshot")).json()["cases"]
+    assert {item["id"]: item["name"] for item in cases} == {
+        str(case.id): case.name,
+        case_id: "Second",
+    }
+
+
+async def test_retried_creation_conflicts_with_a_later_edit(manager_client, case):
+    await put_case(manager_client, case, name="Edited")
+
+    response = await post_case(manager_client, case, id=str(case.id))
+
+    assert (response.status_code, response.json()["current"]["name"]) == (409, "Edited")
+
+
+async def test_creation_with_the_id_of_a_foreign_case_is_refused(manager_client, case):
+    foreign_case = await create_case(await create_user(await create_organisation()))
+
+    response = await post_case(manager_client, case, id=str(foreign_case.id))
+
+    assert response.status_code == 403
 
 
 async def test_unassigned_worker_loses_access(manager_client, worker_client, case):

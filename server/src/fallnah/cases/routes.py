@@ -1,9 +1,11 @@
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from fastapi.responses import JSONResponse
 
 from fallnah.access.authorization import authorize_case
+from fallnah.access.conflicts import run_versioned_edit
 from fallnah.auth.dependencies import CurrentCaller, CurrentManager
 from fallnah.cases import access_log, archive, lifecycle, service
 from fallnah.cases.schemas import (
@@ -11,7 +13,7 @@ from fallnah.cases.schemas import (
     ArchivedCasePage,
     ArchiveSearchRequest,
     CaseConflictResponse,
-    CaseRequest,
+    CaseCreateRequest,
     CaseResponse,
     CaseUpdateRequest,
     GoalStateRequest,
@@ -20,12 +22,22 @@ from fallnah.database import DatabaseSession
 
 router = APIRouter(tags=["cases"])
 
+CONFLICT_RESPONSE: dict[int | str, dict[str, Any]] = {409: {"model": CaseConflictResponse}}
 
-@router.post("/cases")
+
+@router.post("/cases", response_model=CaseResponse, responses=CONFLICT_RESPONSE)
 async def create_case(
-    body: CaseRequest, session: DatabaseSession, caller: CurrentManager
-) -> CaseResponse:
-    return await service.create_case(session, caller, body)
+    body: CaseCreateRequest, session: DatabaseSession, caller: CurrentManager
+) -> CaseResponse | JSONResponse:
+    """A repeated `id` edits version 1, so a retry after a lost response creates no second case."""
+    if created_case := await service.create_case(session, caller, body):
+        return created_case
+    return await run_versioned_edit(
+        session,
+        caller,
+        body.id,
+        lambda case: service.update_case(session, case, body, base_version=1),
+    )
 
 
 @router.get("/cases/{case_id}")
@@ -34,12 +46,16 @@ async def get_case(case_id: UUID, session: DatabaseSession, caller: CurrentCalle
     return await service.get_case(session, case)
 
 
-@router.put("/cases/{case_id}", responses={409: {"model": CaseConflictResponse}})
+@router.put("/cases/{case_id}", response_model=CaseResponse, responses=CONFLICT_RESPONSE)
 async def update_case(
     case_id: UUID, body: CaseUpdateRequest, session: DatabaseSession, caller: CurrentManager
-) -> CaseResponse:
-    case = await authorize_case(session, caller, case_id, "edit")
-    return await service.update_case(session, case, body)
+) -> CaseResponse | JSONResponse:
+    return await run_versioned_edit(
+        session,
+        caller,
+        case_id,
+        lambda case: service.update_case(session, case, body, body.version),
+    )
 
 
 @router.patch("/cases/{case_id}/goals/{goal_id}")

@@ -1,6 +1,6 @@
 import datetime as dt
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -41,6 +41,10 @@ class CaseRequest(ApiModel):
     @property
     def member_ids(self) -> set[UUID]:
         return {self.case_lead_id, *self.assigned_worker_ids}
+
+
+class CaseCreateRequest(CaseRequest):
+    id: UUID = Field(default_factory=uuid4)
 
 
 class CaseUpdateRequest(CaseRequest):
@@ -113,7 +117,7 @@ class AccessLogResponse(ApiModel):
     action: AccessAction
     at: dt.datetime
     received_at: dt.datetime | None = Field(
-        description="Set only for an offline view, whose `at` is the device's time."
+        description="Set only for a view that a device reported, whose `at` is the device's time."
     )
 
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase, authorize_case
@@ -9,9 +10,9 @@ from fallnah.cases.queries import load_cases
 from fallnah.cases.rules import find_overlap_date
 from fallnah.cases.schemas import (
     ApprovalPeriodRequest,
+    CaseCreateRequest,
     CaseRequest,
     CaseResponse,
-    CaseUpdateRequest,
     GoalRequest,
 )
 from fallnah.changes import publish_change
@@ -36,27 +37,36 @@ async def lock_case(session: AsyncSession, case: AuthorizedCase) -> Case:
     return await session.get_one(Case, case.id, with_for_update={"key_share": True})
 
 
-async def create_case(session: AsyncSession, caller: Caller, request: CaseRequest) -> CaseResponse:
+async def create_case(
+    session: AsyncSession, caller: Caller, request: CaseCreateRequest
+) -> CaseResponse | None:
+    """Return None if a case with request.id already exists."""
     await validate_request(session, caller, request, request.member_ids)
-    row = Case(org_id=caller.org_id, **request.model_dump(include=CASE_COLUMNS))
-    session.add(row)
-    await session.flush()
-    await replace_related_rows(session, row.id, request)
-    return await get_case(session, await authorize_case(session, caller, row.id, "edit"))
+    case_id = await session.scalar(
+        insert(Case)
+        .values(id=request.id, org_id=caller.org_id, **request.model_dump(include=CASE_COLUMNS))
+        .on_conflict_do_nothing()
+        .returning(Case.id)
+    )
+    if case_id is None:
+        return None
+    await replace_related_rows(session, case_id, request)
+    return await get_case(session, await authorize_case(session, caller, case_id, "edit"))
 
 
 async def update_case(
-    session: AsyncSession, case: AuthorizedCase, request: CaseUpdateRequest
+    session: AsyncSession, case: AuthorizedCase, request: CaseRequest, base_version: int
 ) -> CaseResponse:
     row = await lock_case(session, case)
-    if row.version != request.version:
-        raise VersionConflictError(request.version, row.version, await get_case(session, case))
+    if row.version != base_version:
+        current_case = await get_case(session, case)
+        raise VersionConflictError(base_version, row.version, current_case, case.id)
     added_member_ids = request.member_ids - case.member_ids
     await validate_request(session, case.caller, request, added_member_ids)
     await session.execute(
         update(Case)
         .where(Case.id == case.id)
-        .values(**request.model_dump(include=CASE_COLUMNS), version=request.version + 1)
+        .values(**request.model_dump(include=CASE_COLUMNS), version=base_version + 1)
     )
     await replace_related_rows(session, case.id, request)
     if added_member_ids:

@@ -3,11 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 from fastapi.responses import JSONResponse
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import authorize_case
-from fallnah.access.caller import Caller
-from fallnah.access.log import log_access
+from fallnah.access.conflicts import run_versioned_edit
 from fallnah.auth.dependencies import CurrentCaller
 from fallnah.database import DatabaseSession
 from fallnah.entries import queries, service
@@ -25,24 +23,16 @@ router = APIRouter(tags=["entries"])
 CONFLICT_RESPONSE: dict[int | str, dict[str, Any]] = {409: {"model": EntryConflictResponse}}
 
 
-async def respond_with_conflict(
-    session: AsyncSession, caller: Caller, conflict: service.EntryConflictError
-) -> JSONResponse:
-    """Log a view, since the body contains the entry. An exception would roll that row back."""
-    await log_access(session, caller, [conflict.case_id], "view")
-    return JSONResponse(conflict.body, conflict.status_code)
-
-
 @router.put("/entries/{entry_id}", response_model=EntryResponse, responses=CONFLICT_RESPONSE)
 async def save_entry(
     entry_id: UUID, body: EntryRequest, session: DatabaseSession, caller: CurrentCaller
 ) -> EntryResponse | JSONResponse:
-    try:
-        async with session.begin_nested():
-            case = await authorize_case(session, caller, body.case_id, "edit")
-            return await service.save_entry(session, case, entry_id, body)
-    except service.EntryConflictError as conflict:
-        return await respond_with_conflict(session, caller, conflict)
+    return await run_versioned_edit(
+        session,
+        caller,
+        body.case_id,
+        lambda case: service.save_entry(session, case, entry_id, body),
+    )
 
 
 @router.delete("/entries/{entry_id}", response_model=EntryResponse, responses=CONFLICT_RESPONSE)
@@ -50,12 +40,12 @@ async def delete_entry(
     entry_id: UUID, version: Version, session: DatabaseSession, caller: CurrentCaller
 ) -> EntryResponse | JSONResponse:
     case_id = await queries.get_entry_case_id(session, caller, entry_id)
-    try:
-        async with session.begin_nested():
-            case = await authorize_case(session, caller, case_id, "edit")
-            return await service.delete_entry(session, case, entry_id, version)
-    except service.EntryConflictError as conflict:
-        return await respond_with_conflict(session, caller, conflict)
+    return await run_versioned_edit(
+        session,
+        caller,
+        case_id,
+        lambda case: service.delete_entry(session, case, entry_id, version),
+    )
 
 
 @router.get("/entries/{entry_id}/history")

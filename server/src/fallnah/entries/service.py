@@ -22,12 +22,6 @@ from fallnah.models.entries import Entry, EntryRevision
 ColumnValues = Mapping[str, object]
 
 
-class EntryConflictError(VersionConflictError):
-    def __init__(self, base_version: int, entry: EntryResponse) -> None:
-        super().__init__(base_version, entry.version, entry)
-        self.case_id = entry.case_id
-
-
 async def save_entry(
     session: AsyncSession, case: AuthorizedCase, entry_id: UUID, request: EntryRequest
 ) -> EntryResponse:
@@ -165,7 +159,7 @@ def require_current_unlocked_version(entry: EntryResponse, base_version: int) ->
     if entry.lock_reason:
         raise RuleViolationError("entry_locked", f"entryId {entry.id} is {entry.lock_reason}")
     if base_version != entry.version:
-        raise EntryConflictError(base_version, entry)
+        raise VersionConflictError(base_version, entry.version, entry, entry.case_id)
 
 
 async def write_next_version(
