@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#8FA5FF</color>
+</resources>
