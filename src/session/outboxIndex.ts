@@ -1,14 +1,11 @@
 // An unencrypted list of outbox item ids. It provides the unsent count while the app is locked.
 import type { PlainStorage, Unsubscribe } from '@/device/types';
-import type { Outbox, OutboxItem } from '@/sync/outbox';
+import type { Outbox } from '@/sync/outbox';
+
+import { selectUnsentChanges } from '@/sync/unsentChanges';
 
 function buildIndexKey(accountId: string): string {
   return `outbox-index.${accountId}`;
-}
-
-/** Leaves out access-log reports, which are not the user's work. */
-export function selectUserItems(items: OutboxItem[]): OutboxItem[] {
-  return items.filter((item) => item.operation.kind !== 'caseView');
 }
 
 export function maintainOutboxIndex(
@@ -17,7 +14,7 @@ export function maintainOutboxIndex(
   accountId: string,
 ): Unsubscribe {
   function writeIndex(): void {
-    const itemIds = selectUserItems(outbox.getAll()).map((item) => item.id);
+    const itemIds = selectUnsentChanges(outbox.getAll()).map(({ id }) => id);
     // A failed write is repaired by the next change or the next start.
     storage.setItem(buildIndexKey(accountId), JSON.stringify(itemIds)).catch(() => undefined);
   }

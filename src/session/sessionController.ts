@@ -10,6 +10,7 @@ import { deleteSession, exchangeCode } from '@/data/services/auth';
 import { i18n } from '@/i18n';
 import { connectivityActions } from '@/store/connectivity';
 import { selectIsPasscodeOffered, sessionActions, type SignOutReason } from '@/store/session';
+import { selectUnsentChanges } from '@/sync/unsentChanges';
 
 import { readUnsentCount } from './outboxIndex';
 import { buildAccountId, buildStoreId } from './storeIds';
@@ -27,7 +28,7 @@ export class SessionController {
   private accountId: null | string = null;
   private readonly apiOrigin: string;
   /** Lets the server recognise a repeated exchange whose first response was lost. */
-  private readonly attemptId = generateUuid();
+  private attemptId = generateUuid();
   private readonly device: Device;
   private isPromptDue = true;
   private isPromptOpen = false;
@@ -67,6 +68,8 @@ export class SessionController {
       apiOrigin: this.apiOrigin,
     });
     this.unsavedCredentials = await exchangeCode(api, { attemptId: this.attemptId, code });
+    // With the same attemptId, the server would accept the spent code again after a sign-out.
+    this.attemptId = generateUuid();
     this.store.dispatch(sessionActions.startEnrolment());
   }
 
@@ -136,6 +139,9 @@ export class SessionController {
   }
 
   async getUnsentCount(): Promise<number> {
+    if (this.userSession) {
+      return selectUnsentChanges(this.userSession.outbox.getAll()).length;
+    }
     return this.accountId ? readUnsentCount(this.device.plainStorage, this.accountId) : 0;
   }
 

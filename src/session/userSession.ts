@@ -8,12 +8,15 @@ import { type ApiClient, createApiClient } from '@/data/client';
 import { createQueryClient } from '@/data/queryClient';
 import { setOrganisationTimezone } from '@/domain/calendar';
 import { persistQueryCache } from '@/sync/cachePersistence';
+import { LiveConnection } from '@/sync/liveConnection';
 import { Outbox } from '@/sync/outbox';
 import { PersistentCollection } from '@/sync/persistentCollection';
 import { ReplayQueue } from '@/sync/replayQueue';
+import { TopicInvalidator } from '@/sync/topicInvalidator';
 
 import { maintainOutboxIndex } from './outboxIndex';
 import { buildAccountId, buildStoreId } from './storeIds';
+import { createReminderUpdater } from './unsentReminder';
 
 /** Everything that belongs to one signed-in user. Nothing in it is shared with the next user. */
 export type UserSession = {
@@ -58,22 +61,43 @@ export function openUserSession({
     openStore(buildStoreId(accountId, 'drafts'), storageKey),
     (a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt),
   );
-  const recordQueue = new ReplayQueue('records', outbox, { api, device, queryClient });
-  const fileQueue = new ReplayQueue('files', outbox, { api, device, queryClient });
+  const recordQueue = new ReplayQueue('records', { api, device, outbox, queryClient });
+  const fileQueue = new ReplayQueue('files', { api, device, outbox, queryClient });
+  const invalidator = new TopicInvalidator(queryClient);
+  const liveConnection = new LiveConnection({
+    apiOrigin,
+    network: device.network,
+    onChange: (topic) => invalidator.invalidateTopic(topic),
+    onReady() {
+      invalidator.invalidateAll();
+      // The server is reachable again, so the queues need not wait for their backoff.
+      void recordQueue.replayItems();
+      void fileQueue.replayItems();
+    },
+    onUnauthenticated,
+    token,
+  });
+  const updateReminder = createReminderUpdater(outbox, device.notifier);
   const subscriptions = [
     persistQueryCache(queryClient, openStore(buildStoreId(accountId, 'cache'), storageKey)),
     maintainOutboxIndex(outbox, device.plainStorage, accountId),
+    outbox.subscribe(updateReminder),
   ];
 
   function setSyncEnabled(isEnabled: boolean): void {
     recordQueue.setEnabled(isEnabled);
     fileQueue.setEnabled(isEnabled);
+    liveConnection.setEnabled(isEnabled);
+    updateReminder();
   }
 
   return {
     api,
     close() {
-      setSyncEnabled(false);
+      recordQueue.close();
+      fileQueue.close();
+      liveConnection.setEnabled(false);
+      invalidator.cancelInvalidation();
       for (const unsubscribe of subscriptions) {
         unsubscribe();
       }

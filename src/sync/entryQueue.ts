@@ -16,22 +16,15 @@ export function selectEntryItems(
     .filter((item) => item.operation.entry.id === entryId);
 }
 
-/** Deletes the refused first item last, so that an interruption leaves the others blocked. */
-function deleteItems(outbox: Outbox, items: OutboxItem[]): void {
-  for (const item of [...items].reverse()) {
-    outbox.delete(item.id);
-  }
-}
-
 export function discardEntryItems(outbox: Outbox, entryId: string): void {
-  deleteItems(outbox, selectEntryItems(outbox.getAll(), entryId));
+  outbox.deleteItems(selectEntryItems(outbox.getAll(), entryId));
 }
 
 /** Replaces all queued items of entry by one. The new item is stored before the others go. */
 export function replaceEntryItems(outbox: Outbox, entry: Entry): void {
   const supersededItems = selectEntryItems(outbox.getAll(), entry.id);
   outbox.enqueue({ entry, kind: 'entry' });
-  deleteItems(outbox, supersededItems);
+  outbox.deleteItems(supersededItems);
 }
 
 /** Queues a save or a deletion. A change to an entry whose item failed supersedes that item. */

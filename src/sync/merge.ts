@@ -56,8 +56,12 @@ export function mergeEntries(snapshot: Snapshot, changedEntries: Entry[]): Snaps
   const casesById = indexById(snapshot.cases);
   const entriesById = indexById(snapshot.entries);
   for (const entry of changedEntries) {
-    addUsedMinutes(casesById, entriesById.get(entry.id), -1);
-    addUsedMinutes(casesById, entry, 1);
+    const previousEntry = entriesById.get(entry.id);
+    // The totals already include an edited entry that is not part of the snapshot.
+    if (previousEntry || entry.version === 1) {
+      addUsedMinutes(casesById, previousEntry, -1);
+      addUsedMinutes(casesById, entry, 1);
+    }
     entriesById.set(entry.id, entry);
   }
   const entries = [...entriesById.values()].filter((entry) => !entry.deleted);

@@ -30,6 +30,13 @@ export class Outbox extends PersistentCollection<OutboxItem> {
     this.lastSequence = this.getAll().at(-1)?.sequence ?? 0;
   }
 
+  /** Deletes the first of items last, so that an interruption leaves the others blocked by it. */
+  deleteItems(items: OutboxItem[]): void {
+    for (const item of [...items].reverse()) {
+      this.delete(item.id);
+    }
+  }
+
   /** Returns once operation is stored. Throws if the disk is full. */
   enqueue(operation: Operation): void {
     this.lastSequence += 1;

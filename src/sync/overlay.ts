@@ -39,7 +39,11 @@ export function selectQueuedAppointments(items: OutboxItem[]): LocalAppointment[
 
 export function buildWorkingSet(snapshot: Snapshot, items: OutboxItem[]): WorkingSet {
   const withAppointments = mergeAppointments(snapshot, selectQueuedAppointments(items));
-  const merged = mergeEntries(withAppointments, selectQueuedEntries(items));
+  // The totals need every queued version: only version 1 identifies an entry as new.
+  const queuedVersions = items.flatMap(({ operation }) =>
+    operation.kind === 'entry' ? [operation.entry] : [],
+  );
+  const merged = mergeEntries(withAppointments, [...queuedVersions, ...selectQueuedEntries(items)]);
   return {
     ...merged,
     casesById: indexById(merged.cases),

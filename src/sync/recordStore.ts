@@ -11,11 +11,18 @@ export class RecordStore<Value> {
     this.store = store;
   }
 
+  /** Skips a corrupt record, which would otherwise make all others unreachable. */
   readAll(): [key: string, value: Value][] {
     return this.store
       .getAllKeys()
       .filter((key) => key !== FORMAT_VERSION_KEY)
-      .map((key) => [key, JSON.parse(this.store.getString(key) ?? '') as Value]);
+      .flatMap((key): [string, Value][] => {
+        try {
+          return [[key, JSON.parse(this.store.getString(key) ?? '') as Value]];
+        } catch {
+          return [];
+        }
+      });
   }
 
   remove(key: string): void {

@@ -1,33 +1,49 @@
-import type { Entry } from '@/domain/types';
-
-import { getErrorStatus, isRefusal } from '@/domain/errors';
+import { isRefusal, RequestError } from '@/domain/errors';
 
 import type { QueueName, SendContext } from './operations/types';
 import type { Outbox, OutboxItem } from './outbox';
 
 import { calculateBackoffMs } from './backoff';
 import { getHandler } from './operations';
+import { getConflictingEntry } from './operations/entry';
 
-/** After this many 500 responses to one item, independent items are sent ahead of it. */
-const MAX_BLOCKING_SERVER_ERRORS = 5;
+/** After this many errors that are specific to one item, independent items are sent ahead of it. */
+const MAX_BLOCKING_ERRORS = 5;
+
+function buildRefusedItem(item: OutboxItem, error: RequestError): OutboxItem {
+  const serverEntry = item.operation.kind === 'entry' ? getConflictingEntry(error) : undefined;
+  return {
+    ...item,
+    errorCode: error.code,
+    serverEntry,
+    state: serverEntry ? 'conflict' : 'failed',
+  };
+}
 
 /** Sends the outbox items of one queue in order, one at a time, and retries without limit. */
 export class ReplayQueue {
   private readonly context: SendContext;
   private currentRun: Promise<void> | undefined;
+  private isClosed = false;
   private isEnabled = false;
   private isRunRequested = false;
   private readonly name: QueueName;
   private readonly outbox: Outbox;
   private retryCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private readonly serverErrorCounts = new Map<string, number>();
+  private readonly itemErrorCounts = new Map<string, number>();
 
-  constructor(name: QueueName, outbox: Outbox, context: SendContext) {
+  constructor(name: QueueName, context: SendContext) {
     this.name = name;
-    this.outbox = outbox;
+    this.outbox = context.outbox;
     this.context = context;
-    outbox.subscribe(() => void this.replayItems());
+    this.outbox.subscribe(() => void this.replayItems());
+  }
+
+  /** Ignores the response to the request in flight. The user's next session repeats it. */
+  close(): void {
+    this.isClosed = true;
+    this.setEnabled(false);
   }
 
   /** Enabling starts a run. Disabling lets the request in flight finish. */
@@ -76,7 +92,7 @@ export class ReplayQueue {
         this.retryCount = 0;
       } catch (error) {
         deferredIds.add(item.id);
-        if (this.countServerErrors(item, error) < MAX_BLOCKING_SERVER_ERRORS) {
+        if (this.countItemErrors(item, error) < MAX_BLOCKING_ERRORS) {
           break;
         }
       }
@@ -110,31 +126,39 @@ export class ReplayQueue {
 
   /** Removes item or marks it as refused. Rejects on a transient error. */
   private async sendItem(item: OutboxItem): Promise<void> {
+    const handler = getHandler(item.operation);
     try {
-      const handler = getHandler(item.operation);
       await handler.send(item.operation, this.context);
-      this.outbox.delete(item.id);
-      handler.releaseResources?.(item.operation, this.context.device);
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;
       }
-      this.outbox.set(item.id, {
-        ...item,
-        errorCode: error.code,
-        serverEntry: error.current as Entry | undefined,
-        state: error.status === 409 ? 'conflict' : 'failed',
-      });
+      if (this.ownsItem(item)) {
+        this.outbox.set(item.id, buildRefusedItem(item, error));
+      }
+      return;
+    }
+    if (this.ownsItem(item)) {
+      this.outbox.delete(item.id);
+      handler.releaseResources?.(item.operation, this.context.device);
     }
   }
 
-  /** Returns how often item got a 500, or 0 if error is not one. */
-  private countServerErrors(item: OutboxItem, error: unknown): number {
-    if (getErrorStatus(error) !== 500) {
+  /** False if item was discarded during its request, or a later session may have opened the store. */
+  private ownsItem(item: OutboxItem): boolean {
+    return !this.isClosed && this.outbox.get(item.id) !== undefined;
+  }
+
+  /**
+   * Returns how often item got a 500 or made its handler throw. Returns 0 for any other error,
+   * which would equally affect the items behind it.
+   */
+  private countItemErrors(item: OutboxItem, error: unknown): number {
+    if (error instanceof RequestError && error.status !== 500) {
       return 0;
     }
-    const errorCount = (this.serverErrorCounts.get(item.id) ?? 0) + 1;
-    this.serverErrorCounts.set(item.id, errorCount);
+    const errorCount = (this.itemErrorCounts.get(item.id) ?? 0) + 1;
+    this.itemErrorCounts.set(item.id, errorCount);
     return errorCount;
   }
 }

@@ -6,6 +6,7 @@ import type { Credentials, Member } from '@/domain/types';
 import { ORGANISATION } from '../factories';
 import { createDatabase, type FakeDatabase, type SeedData } from './database';
 import { entryRoutes } from './entryRoutes';
+import { FakeLiveServer } from './liveServer';
 import { Refusal, type RouteHandler } from './request';
 import { syncRoutes } from './syncRoutes';
 
@@ -15,6 +16,7 @@ export type Fault = 'captivePortal' | 'lostResponse' | 'timeout' | number;
 /** An in-memory API that holds versions like the server and injects faults. */
 export class FakeApi {
   readonly database: FakeDatabase;
+  readonly live = new FakeLiveServer((token) => this.findActiveUser(token) !== undefined);
   /** Every request that left the phone, as `METHOD /path`. */
   readonly requestLines: string[] = [];
 
@@ -30,6 +32,10 @@ export class FakeApi {
 
   constructor(seedData: SeedData = {}) {
     this.database = createDatabase(seedData);
+  }
+
+  clearFaults() {
+    this.faults.length = 0;
   }
 
   createCredentials(user: Member): Credentials {
@@ -95,10 +101,8 @@ export class FakeApi {
     return response;
   };
 
-  openSocket = (_url: string, listeners: SocketListeners): Socket => ({
-    close: () => listeners.onClose(1000),
-    send: () => undefined,
-  });
+  openSocket = (_url: string, listeners: SocketListeners): Socket =>
+    this.live.openSocket(listeners);
 
   revokeSessions() {
     this.userIdsByToken.clear();
@@ -117,10 +121,8 @@ export class FakeApi {
     if (requestLine === 'POST /auth/exchange') {
       return this.exchangeCode(body.code);
     }
-    const user = this.database.members.get(
-      this.userIdsByToken.get(String(headers.Authorization).replace('Bearer ', '')),
-    );
-    if (!user?.active) {
+    const user = this.findActiveUser(String(headers.Authorization).replace('Bearer ', ''));
+    if (!user) {
       throw new Refusal(401, 'unauthenticated');
     }
     for (const [route, handler] of Object.entries(this.routes)) {
@@ -145,6 +147,11 @@ export class FakeApi {
     }
     this.userIdsByCode.delete(code);
     return this.createCredentials(user);
+  }
+
+  private findActiveUser(token: string) {
+    const user = this.database.members.get(this.userIdsByToken.get(token));
+    return user?.active ? user : undefined;
   }
 
   private async runRoute(requestLine: string, config: InternalAxiosRequestConfig) {

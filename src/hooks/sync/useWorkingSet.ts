@@ -5,19 +5,14 @@ import type { Snapshot } from '@/domain/types';
 import type { WorkingSet } from '@/sync/overlay';
 
 import { useRequiredContext } from '@/context/requiredContext';
-import { queryKeys } from '@/data/queryKeys';
-import { loadSnapshot } from '@/sync/snapshot';
+import { buildSnapshotQuery } from '@/sync/snapshot';
 
 import { useUserSession } from '../session/useSession';
 
 export const WorkingSetContext = createContext<undefined | WorkingSet>(undefined);
 
 export function useSnapshotQuery(): UseQueryResult<Snapshot> {
-  const { api, queryClient } = useUserSession();
-  return useQuery({
-    queryFn: ({ signal }) => loadSnapshot(api, queryClient, signal),
-    queryKey: queryKeys.snapshot(),
-  });
+  return useQuery(buildSnapshotQuery(useUserSession()));
 }
 
 /** The cached snapshot with the outbox applied. Always available inside the navigator. */

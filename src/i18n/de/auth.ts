@@ -20,6 +20,9 @@ export const auth: typeof en.auth = {
   language: 'Sprache',
   lockedHint: 'Entsperre die App und mach weiter, wo du warst.',
   lockedTitle: 'Fallnah ist gesperrt',
+  lockedUnsent_one: '1 Änderung ist noch nicht gesendet. Entsperre die App, um sie zu senden.',
+  lockedUnsent_other:
+    '{{count}} Änderungen sind noch nicht gesendet. Entsperre die App, um sie zu senden.',
   noPasscodeHint:
     'Fallakten dürfen nur auf einem geschützten Handy liegen. Richte in den Einstellungen eine Bildschirmsperre ein und komm dann zurück.',
   noPasscodeTitle: 'Richte zuerst einen Gerätecode ein',

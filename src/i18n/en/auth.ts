@@ -17,6 +17,8 @@ export const auth = {
   language: 'Language',
   lockedHint: 'Unlock to continue where you left off.',
   lockedTitle: 'Fallnah is locked',
+  lockedUnsent_one: '1 item is not sent yet. Unlock to send it.',
+  lockedUnsent_other: '{{count}} items are not sent yet. Unlock to send them.',
   noPasscodeHint:
     'Case files may only be stored on a protected phone. Set a screen lock in Settings, then come back.',
   noPasscodeTitle: 'Set a device passcode first',

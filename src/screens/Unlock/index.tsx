@@ -1,3 +1,4 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
@@ -9,6 +10,7 @@ import { useBackButton } from '@/context/device';
 import { useUnlockMethod } from '@/hooks/device/useUnlockMethod';
 import { useSessionController } from '@/hooks/session/useSession';
 import { useSignOut } from '@/hooks/session/useSignOut';
+import { useUnsentCount } from '@/hooks/session/useUnsentCount';
 import { useStoreSelector } from '@/store';
 import { selectIsPasscodeOffered } from '@/store/session';
 
@@ -18,6 +20,7 @@ export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
   const controller = useSessionController();
   const signOut = useSignOut();
+  const unsentCount = useUnsentCount();
   const unlockMethod = useUnlockMethod() ?? 'passcode';
   const hasFailed = useStoreSelector((state) => state.session.failedUnlockCount > 0);
   const isPasscodeOffered = useStoreSelector(selectIsPasscodeOffered);
@@ -35,6 +38,9 @@ export function UnlockScreen(): ReactNode {
         message={t('auth.lockedHint')}
         title={t('auth.lockedTitle')}
       />
+      {unsentCount > 0 && (
+        <Notice icon={CloudUpload} message={t('auth.lockedUnsent', { count: unsentCount })} />
+      )}
       {hasFailed && (
         <Notice
           message={t(isPasscodeOffered ? 'auth.passcodeHint' : 'auth.unlockFailed')}

@@ -1,0 +1,41 @@
+import type { EntryDraft } from '@/domain/entryForm';
+import type { UnsentChange } from '@/sync/unsentChanges';
+
+import { announceError } from '@/components/organisms';
+import { useDevice } from '@/context/device';
+import { discardChange, keepLocalVersion, retryChange } from '@/sync/resolution';
+
+import { useUserSession } from '../session/useSession';
+
+/** Each action returns whether it was stored, and tells the user if it was not. */
+type ChangeActions = {
+  discardChange: (change: UnsentChange) => boolean;
+  keepLocalVersion: (change: UnsentChange) => boolean;
+  replaceWithDraft: (change: UnsentChange, draft: EntryDraft) => boolean;
+  retryChange: (change: UnsentChange) => boolean;
+};
+
+function attemptWrite(write: () => void): boolean {
+  try {
+    write();
+    return true;
+  } catch {
+    announceError('storage_full');
+    return false;
+  }
+}
+
+export function useChangeActions(): ChangeActions {
+  const device = useDevice();
+  const session = useUserSession();
+  return {
+    discardChange: (change) => attemptWrite(() => discardChange(session, change, device)),
+    keepLocalVersion: (change) => attemptWrite(() => keepLocalVersion(session, change)),
+    replaceWithDraft: (change, draft) =>
+      attemptWrite(() => {
+        session.drafts.set(draft.key, draft);
+        discardChange(session, change, device);
+      }),
+    retryChange: (change) => attemptWrite(() => retryChange(session, change)),
+  };
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, IconTile, Pill, Row, Typography } from '@/components/atoms';
+import { Notice, SyncPill } from '@/components/molecules';
+import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { isBlocked, type UnsentChange } from '@/sync/unsentChanges';
+
+import { describeOperation } from './describeOperation';
+import { FailureActions } from './FailureActions';
+import { FailureReason } from './FailureReason';
+
+type Props = { change: UnsentChange; refusedChanges: UnsentChange[] };
+
+const STATE_TONES = { conflict: 'warning', failed: 'danger', pending: 'primary' } as const;
+
+export function ChangeCard({ change, refusedChanges }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { casesById } = useWorkingSet();
+  const { errorCode = 'unknown', operation, state } = change;
+  const { detail, icon, kindLabel, title } = describeOperation(operation, casesById);
+  const entry = operation.kind === 'entry' ? operation.entry : undefined;
+  const isFailed = state === 'failed';
+
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={icon} tone={STATE_TONES[state]} />
+        <Column gap={2} grow>
+          <Typography variant="strong">{title}</Typography>
+          <Typography color="muted" variant="caption">{`${kindLabel} · ${detail}`}</Typography>
+        </Column>
+      </Row>
+      <Row gap={6} wrap>
+        <SyncPill state={state} />
+        {entry?.confidential && (
+          <Pill icon={Lock} label={t('entries.confidential')} tone="danger" />
+        )}
+      </Row>
+      {isFailed && <FailureReason errorCode={errorCode} />}
+      {entry && (
+        <Typography numberOfLines={isFailed ? undefined : 2} selectable={isFailed}>
+          {entry.text}
+        </Typography>
+      )}
+      {isFailed && <FailureActions change={change} />}
+      {state === 'pending' && isBlocked(change, refusedChanges) && (
+        <Typography color="muted" variant="caption">
+          {t('sync.blockedHint')}
+        </Typography>
+      )}
+      {state === 'conflict' && entry && (
+        <>
+          <Notice message={t('sync.conflict.reason')} tone="warning" />
+          <Button
+            label={t('sync.conflict.title')}
+            onPress={() => navigation.navigate('Conflict', { entryId: entry.id })}
+            variant="soft"
+          />
+        </>
+      )}
+    </Card>
+  );
+}

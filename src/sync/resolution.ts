@@ -1,0 +1,56 @@
+// What the user can do with a failed or conflicting change. Each function throws if the disk is full.
+import type { Device } from '@/device/types';
+import type { EntryDraft } from '@/domain/entryForm';
+
+import type { Outbox } from './outbox';
+import type { PersistentCollection } from './persistentCollection';
+
+import { replaceEntryItems } from './entryQueue';
+import { getHandler } from './operations';
+import { getBaseVersion, type UnsentChange } from './unsentChanges';
+
+type Stores = { drafts: PersistentCollection<EntryDraft>; outbox: Outbox };
+
+/**
+ * Rebases the drafts that started from a queued version of change. That version never reaches the
+ * server, where its number may belong to someone else's edit, which the draft would overwrite.
+ */
+function rebaseDrafts({ drafts }: Stores, change: UnsentChange, baseVersion: number): void {
+  const entryId = change.operation.kind === 'entry' ? change.operation.entry.id : undefined;
+  for (const draft of drafts.getAll()) {
+    if (draft.entryId === entryId && draft.baseVersion > getBaseVersion(change)) {
+      drafts.set(draft.key, { ...draft, baseVersion });
+    }
+  }
+}
+
+export function discardChange(stores: Stores, change: UnsentChange, device: Device): void {
+  rebaseDrafts(stores, change, getBaseVersion(change));
+  stores.outbox.deleteItems(change.items);
+  for (const { operation } of change.items) {
+    getHandler(operation).releaseResources?.(operation, device);
+  }
+}
+
+export function retryChange({ outbox }: Stores, { items }: UnsentChange): void {
+  for (const item of items.filter(({ id }) => outbox.get(id)?.state === 'failed')) {
+    outbox.retryItem(item);
+  }
+}
+
+/** Queues the local version on top of the server's. The entry stays confidential if either is. */
+export function keepLocalVersion(stores: Stores, change: UnsentChange): void {
+  const { id, operation, serverEntry } = change;
+  if (operation.kind !== 'entry' || !serverEntry || !stores.outbox.get(id)) {
+    return;
+  }
+  const version = serverEntry.version + 1;
+  const confidential = operation.entry.confidential || serverEntry.confidential;
+  replaceEntryItems(stores.outbox, { ...operation.entry, confidential, version });
+  // A draft lacks the adopted confidentiality, so saving it must lead to a conflict again.
+  rebaseDrafts(
+    stores,
+    change,
+    confidential === operation.entry.confidential ? version : getBaseVersion(change),
+  );
+}
