@@ -63,6 +63,19 @@ textarea {
   font: 18px Montserrat-Medium;
   padding: 14px;
 }
+.file-view {
+  border: 0;
+  height: 100%;
+  object-fit: contain;
+  position: absolute;
+  width: 100%;
+}
+.signature-pad {
+  cursor: crosshair;
+  height: 100%;
+  touch-action: none;
+  width: 100%;
+}
 
 @media (min-width: 760px) {
   body {

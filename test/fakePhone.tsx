@@ -6,13 +6,16 @@ import type {
   AppStatus,
   Coordinates,
   Device,
+  FileContent,
   PermissionName,
   PermissionState,
+  PickedFile,
   UnlockMethod,
 } from '@/device/types';
 
 import type { FakeApi } from './fakeApi';
 
+import { FakeEncryptedFiles } from './fakeFiles';
 import { FakeNotifier } from './fakeNotifier';
 import { FakeEncryptedStorage, FakePlainStorage } from './fakeStorage';
 
@@ -40,10 +43,16 @@ export function createFakePhone(api: FakeApi) {
   const backButtonEvents = createEmitter<undefined>();
   const connectivityEvents = createEmitter<boolean>();
   const linkEvents = createEmitter<string>();
+  const pickerEvents = createEmitter<null | PickedFile>();
+  const signatureEvents = createEmitter<string>();
   const scanEvents = createEmitter<string>();
 
   const phone = {
     appStatus: 'active' as AppStatus,
+    /** Closes the open picker with a result of `buildPickedFile`, or with null to cancel. */
+    closePicker: pickerEvents.emit,
+    drawSignature: () => signatureEvents.emit(btoa('signature')),
+    encryptedFiles: new FakeEncryptedFiles(),
     encryptedStorage: new FakeEncryptedStorage(),
     isConnected: true,
     languageCodes: ['en'],
@@ -66,6 +75,7 @@ export function createFakePhone(api: FakeApi) {
       phone.isConnected = isConnected;
       connectivityEvents.emit(isConnected);
     },
+    sharedFiles: [] as FileContent[],
     unlockMethod: 'face' as null | UnlockMethod,
     unlockPromptCount: 0,
     unlockResult: 'success' as 'cancelled' | 'failed' | 'success',
@@ -73,10 +83,14 @@ export function createFakePhone(api: FakeApi) {
 
   const device: Device = {
     BlurCover: () => null,
+    createFormFile: ({ base64, contentType, fileName }) =>
+      new File([Buffer.from(base64, 'base64')], fileName, { type: contentType }),
     DateTimePicker: ({ onConfirm, value }) => (
       <TextInput onChangeText={onConfirm} testID="date-time-picker" value={value} />
     ),
     deepLinks: { getInitialUrl: async () => null, subscribe: linkEvents.subscribe },
+    encodeBase64: (content) => Buffer.from(content).toString('base64'),
+    encryptedFiles: phone.encryptedFiles,
     encryptedStorage: phone.encryptedStorage,
     getLanguageCodes: () => phone.languageCodes,
     keychain: {
@@ -124,15 +138,25 @@ export function createFakePhone(api: FakeApi) {
       },
     },
     notifier: phone.notifier,
+    PdfView: ({ file }) => <View aria-label={file.fileName} testID="pdf-view" />,
     permissions: {
       check: async (name) => phone.permissions[name],
       openSettings: jest.fn(),
       request: async (name) => phone.permissions[name],
     },
+    PhotoView: ({ file }) => <View aria-label={file.fileName} testID="photo-view" />,
+    pickFile: () => new Promise((resolve) => pickerEvents.subscribe(resolve)),
     plainStorage: phone.plainStorage,
     QrScanner({ onScan }) {
       useEffect(() => scanEvents.subscribe(onScan), [onScan]);
       return <View testID="qr-scanner" />;
+    },
+    async shareFile(file) {
+      phone.sharedFiles.push(file);
+    },
+    SignaturePad({ onChange }) {
+      useEffect(() => signatureEvents.subscribe(onChange), [onChange]);
+      return <View testID="signature-pad" />;
     },
   };
 

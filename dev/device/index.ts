@@ -6,7 +6,10 @@ import { openWebSocket } from '@/device/webSocket';
 
 import { getPhoneState, subscribeToPhone } from '../phoneState';
 import { DateTimePicker } from './DateTimePicker';
+import { createFile, encodeBase64, encryptedFiles, pickFile, shareFile } from './files';
+import { PdfView, PhotoView } from './fileViews';
 import { QrScanner } from './QrScanner';
+import { SignaturePad } from './SignaturePad';
 import { encryptedStorage, keychain, notifier, plainStorage } from './storage';
 
 const sendRequest = getAdapter('xhr');
@@ -33,11 +36,14 @@ addEventListener('keydown', ({ key }) => {
 
 export const previewDevice: Device = {
   BlurCover: () => null,
+  createFormFile: createFile,
   DateTimePicker,
   deepLinks: {
     getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
     subscribe: (listener) => subscribeToPhone('link', listener),
   },
+  encodeBase64,
+  encryptedFiles,
   encryptedStorage,
   getLanguageCodes: () => navigator.languages.map((tag) => tag.slice(0, 2)),
   keychain,
@@ -60,11 +66,16 @@ export const previewDevice: Device = {
   },
   network,
   notifier,
+  PdfView,
   permissions: {
     check: async (name) => getPhoneState()[name],
     openSettings: async () => alert('Change the setting in the panel beside the phone.'),
     request: async (name) => getPhoneState()[name],
   },
+  PhotoView,
+  pickFile,
   plainStorage,
   QrScanner,
+  shareFile,
+  SignaturePad,
 };

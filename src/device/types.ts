@@ -109,11 +109,46 @@ export type DateTimePickerProps = {
   value: string;
 };
 
+export type FileContent = { base64: string; contentType: string; fileName: string };
+
+export type FileSource = 'camera' | 'document' | 'library';
+
+/** An unencrypted copy of what the user picked. The caller must delete it. */
+export type PickedFile = {
+  deleteCopy: () => Promise<void>;
+  /** Null for a photo, whose name the picker generates. */
+  fileName: null | string;
+  readBase64: () => Promise<string>;
+  sizeBytes: number;
+};
+
+/** The content of queued attachments, each encrypted with its own key. */
+export type EncryptedFiles = {
+  deleteFile: (fileId: string) => Promise<void>;
+  /** Resolves to the base64 content, or to null if the file is missing or corrupt. */
+  readFile: (fileId: string, encryptionKey: string) => Promise<null | string>;
+  /** Resolves to the new encryption key. Rejects if the disk is full. */
+  writeFile: (fileId: string, base64: string) => Promise<string>;
+};
+
+export type FileViewProps = { file: FileContent; onError: () => void };
+
+export type SignaturePadProps = {
+  inkColor: string;
+  /** Called after each stroke with the whole drawing, and with null if the drawing was lost. */
+  onChange: (pngBase64: null | string) => void;
+  paperColor: string;
+};
+
 /** Every native capability. The entry point passes the implementation to `<App>`. */
 export type Device = {
   BlurCover: ComponentType;
+  /** Returns the value that this platform's FormData accepts as a file part. */
+  createFormFile: (file: FileContent) => unknown;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   deepLinks: DeepLinks;
+  encodeBase64: (content: ArrayBuffer) => string;
+  encryptedFiles: EncryptedFiles;
   encryptedStorage: EncryptedStorage;
   getLanguageCodes: () => string[];
   keychain: Keychain;
@@ -121,7 +156,14 @@ export type Device = {
   locator: Locator;
   network: Network;
   notifier: Notifier;
+  PdfView: ComponentType<FileViewProps>;
   permissions: Permissions;
+  PhotoView: ComponentType<FileViewProps>;
+  /** Resolves to null if the user cancels. The camera needs its permission first. */
+  pickFile: (source: FileSource) => Promise<null | PickedFile>;
   plainStorage: PlainStorage;
   QrScanner: ComponentType<QrScannerProps>;
+  /** Opens the share sheet. Also resolves if the user cancels. */
+  shareFile: (file: FileContent) => Promise<void>;
+  SignaturePad: ComponentType<SignaturePadProps>;
 };

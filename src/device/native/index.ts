@@ -1,24 +1,39 @@
 import { getLocales } from 'react-native-localize';
+import { fromByteArray } from 'react-native-quick-base64';
 
 import type { Device } from '../types';
 
+import { buildDataUri } from '../dataUri';
 import { BlurCover } from './BlurCover';
 import { DateTimePicker } from './DateTimePicker';
 import { deepLinks } from './deepLinks';
+import { encryptedFiles } from './encryptedFiles';
 import { encryptedStorage } from './encryptedStorage';
+import { pickFile } from './filePicker';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { locator } from './locator';
 import { network } from './network';
 import { notifier } from './notifier';
+import { PdfView } from './PdfView';
 import { permissions } from './permissions';
+import { PhotoView } from './PhotoView';
 import { plainStorage } from './plainStorage';
 import { QrScanner } from './QrScanner';
+import { shareFile } from './sharing';
+import { SignaturePad } from './SignaturePad';
 
 export const nativeDevice: Device = {
   BlurCover,
+  createFormFile: (file) => ({
+    name: file.fileName,
+    type: file.contentType,
+    uri: buildDataUri(file),
+  }),
   DateTimePicker,
   deepLinks,
+  encodeBase64: (content) => fromByteArray(new Uint8Array(content)),
+  encryptedFiles,
   encryptedStorage,
   getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
   keychain,
@@ -26,7 +41,12 @@ export const nativeDevice: Device = {
   locator,
   network,
   notifier,
+  PdfView,
   permissions,
+  PhotoView,
+  pickFile,
   plainStorage,
   QrScanner,
+  shareFile,
+  SignaturePad,
 };

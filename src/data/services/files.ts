@@ -1,0 +1,27 @@
+import type { AxiosResponseHeaders } from 'axios';
+
+import type { ApiClient } from '../client';
+
+/** Android applies the timeout to the whole request, so a file transfer needs minutes. */
+export const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+
+/** With responseType `arraybuffer`, the API's JSON error body also arrives as bytes. */
+function parseErrorBody(body: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  return headers['content-type'] === 'application/json'
+    ? JSON.parse(String.fromCodePoint(...new Uint8Array(body)))
+    : body;
+}
+
+export async function downloadFile(
+  api: ApiClient,
+  path: string,
+  signal?: AbortSignal,
+): Promise<ArrayBuffer> {
+  const { data } = await api.get<ArrayBuffer>(path, {
+    responseType: 'arraybuffer',
+    signal,
+    timeout: TRANSFER_TIMEOUT_MS,
+    transformResponse: parseErrorBody,
+  });
+  return data;
+}
