@@ -32,3 +32,20 @@ export async function submitEntry(user: User, { text }: { text: string }) {
   await typeEntryText(user, text);
   await pressButton(user, 'Save entry');
 }
+
+/** Chooses optionName in the SelectField with label. */
+export async function selectOption(user: User, label: string, optionName: RegExp | string) {
+  await pressButton(user, new RegExp(`^${label}:`));
+  await pressRadio(user, optionName);
+}
+
+export async function pressRadio(user: User, name: RegExp | string) {
+  await user.press(screen.getByRole('radio', { name }));
+  await advanceTime(50);
+}
+
+/** Opens the entry editor from Today, without an appointment. */
+export async function startFreeEntry(user: User) {
+  await pressButton(user, 'Add entry or visit');
+  await pressButton(user, /^New entry/);
+}

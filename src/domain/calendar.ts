@@ -2,6 +2,7 @@
 // zone. An instant is an ISO 8601 string with an offset.
 import { DateTime, Settings } from 'luxon';
 
+export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -49,6 +50,16 @@ export function toMonth(date: string): string {
 
 export function addDays(date: string, days: number): string {
   return parseDate(date).plus({ days }).toISODate();
+}
+
+/** Returns Monday to Sunday of the week that contains date. */
+export function listWeekDates(date: string): string[] {
+  const monday = getWeekStart(date);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(monday, index));
+}
+
+export function getWeekStart(date: string): string {
+  return parseDate(date).startOf('week').toISODate();
 }
 
 export function addMonths(month: string, months: number): string {

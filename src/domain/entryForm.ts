@@ -8,8 +8,9 @@ import { buildOptionalTextSchema, buildRequiredTextSchema } from './text';
 export const DURATION_STEP_MINUTES = 15;
 export const MAX_DURATION_MINUTES = 720;
 export const MAX_ENTRY_TEXT_LENGTH = 10_000;
-const DEFAULT_DURATION_MINUTES = 60;
+export const DEFAULT_DURATION_MINUTES = 60;
 
+export const caseIdSchema = z.string().min(1, 'case_required');
 export const durationSchema = z
   .number()
   .min(DURATION_STEP_MINUTES)
@@ -19,7 +20,7 @@ export const placeSchema = buildOptionalTextSchema(200);
 
 export const entryFormSchema = z.object({
   appointmentId: z.string().nullable(),
-  caseId: z.string().min(1, 'case_required'),
+  caseId: caseIdSchema,
   confidential: z.boolean(),
   date: z.string().refine((date) => date <= getCurrentDate(), 'future_date'),
   durationMinutes: durationSchema,
@@ -33,17 +34,25 @@ export const entryFormSchema = z.object({
 
 export type EntryFormValues = z.infer<typeof entryFormSchema>;
 
-/** Unsaved editor content. */
+/** Unsaved editor content, stored under entryId. */
 export type EntryDraft = {
   /** The entry version that editing started from; 0 for a new entry. */
   baseVersion: number;
   entryId: string;
-  /** The appointment's id while documenting an appointment, otherwise entryId. */
-  key: string;
   updatedAt: string;
   values: EntryFormValues;
   workerId: string;
 };
+
+/** Returns the draft of a new entry that documents appointmentId. */
+export function findAppointmentDraft(
+  drafts: EntryDraft[],
+  appointmentId: string,
+): EntryDraft | undefined {
+  return drafts.find(
+    ({ baseVersion, values }) => baseVersion === 0 && values.appointmentId === appointmentId,
+  );
+}
 
 export function roundDuration(minutes: number): number {
   const roundedMinutes = Math.round(minutes / DURATION_STEP_MINUTES) * DURATION_STEP_MINUTES;

@@ -1,7 +1,9 @@
 export * from './CardList';
 export * from './CardSegment';
 export * from './DateTimeField';
+export * from './DisclosureRow';
 export * from './DurationStepper';
+export * from './EntryText';
 export * from './Field';
 export * from './FloatingButton';
 export * from './FormTextField';
@@ -9,6 +11,7 @@ export * from './ListRow';
 export * from './LoadingCards';
 export * from './MonthSwitcher';
 export * from './Notice';
+export * from './OpenWorkCard';
 export * from './PickerField';
 export * from './ScanFrame';
 export * from './SearchField';

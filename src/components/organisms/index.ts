@@ -11,3 +11,4 @@ export * from './OverlayHost';
 export * from './QueryFallback';
 export * from './SelectField';
 export * from './Toasts';
+export * from './VisitStartFields';

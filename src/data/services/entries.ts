@@ -28,3 +28,11 @@ export async function fetchEntryPage(
   const { data } = await api.get<Schemas['EntryPage']>(`/cases/${caseId}/entries`, { params });
   return data;
 }
+
+export async function fetchEntryHistory(
+  api: ApiClient,
+  entryId: string,
+): Promise<Schemas['EntryHistoryResponse']> {
+  const { data } = await api.get<Schemas['EntryHistoryResponse']>(`/entries/${entryId}/history`);
+  return data;
+}

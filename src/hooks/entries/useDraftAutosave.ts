@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { EntryDraft, EntryFormValues } from '@/domain/entryForm';
 
@@ -21,7 +22,8 @@ export function useDraftAutosave(
   { getValues, subscribe }: UseFormReturn<EntryFormValues>,
 ): DraftAutosave {
   const { drafts } = useUserSession();
-  const [status, setStatus] = useState<DraftStatus>(drafts.get(draft.key) ? 'saved' : 'none');
+  const [isResumed] = useState(drafts.get(draft.entryId) !== undefined);
+  const [status, setStatus] = useState<DraftStatus>(isResumed ? 'saved' : 'none');
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const cancelPendingWrite = useCallback(() => {
@@ -31,9 +33,9 @@ export function useDraftAutosave(
 
   const deleteDraft = useCallback(() => {
     cancelPendingWrite();
-    drafts.delete(draft.key);
+    drafts.delete(draft.entryId);
     setStatus('none');
-  }, [cancelPendingWrite, draft.key, drafts]);
+  }, [cancelPendingWrite, draft.entryId, drafts]);
 
   const flushPendingWrite = useCallback(() => {
     if (timerRef.current === undefined) {
@@ -41,17 +43,19 @@ export function useDraftAutosave(
     }
     cancelPendingWrite();
     const values = getValues();
-    if (draft.baseVersion === 0 && values.text.trim() === '') {
+    const isBlank = draft.baseVersion === 0 && values.text.trim() === '';
+    const isUnchanged = !isResumed && shallowEqual(values, draft.values);
+    if (isBlank || isUnchanged) {
       deleteDraft();
       return;
     }
     try {
-      drafts.set(draft.key, { ...draft, updatedAt: getCurrentInstant(), values });
+      drafts.set(draft.entryId, { ...draft, updatedAt: getCurrentInstant(), values });
       setStatus('saved');
     } catch {
       setStatus('failed');
     }
-  }, [cancelPendingWrite, deleteDraft, draft, drafts, getValues]);
+  }, [cancelPendingWrite, deleteDraft, draft, drafts, getValues, isResumed]);
 
   useAppStatusListener(flushPendingWrite);
   useEffect(() => {

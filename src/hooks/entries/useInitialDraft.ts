@@ -12,20 +12,29 @@ import {
   DURATION_STEP_MINUTES,
   type EntryDraft,
   extractEntryValues,
+  findAppointmentDraft,
 } from '@/domain/entryForm';
 
 import { useUserSession } from '../session/useSession';
 import { useWorkingSet } from '../sync/useWorkingSet';
+import { useDefaultCaseId } from './useCaseOptions';
 
 /** What the entry editor starts from. */
 export type EntrySource =
-  { appointment: Appointment } | { caseId?: string } | { draft: EntryDraft } | { entry: Entry };
+  | { appointment: Appointment }
+  | { caseId?: string; date?: string }
+  | { draft: EntryDraft }
+  | { entry: Entry };
 
 function getQuarterHourStart(): string {
   return new Date(Date.now() - (Date.now() % (DURATION_STEP_MINUTES * MINUTE_MS))).toISOString();
 }
 
-function buildDraft(source: EntrySource, { entries, user }: WorkingSet): EntryDraft {
+function buildDraft(
+  source: EntrySource,
+  { entries, user }: WorkingSet,
+  defaultCaseId: string,
+): EntryDraft {
   const updatedAt = getCurrentInstant();
   if ('draft' in source) {
     return source.draft;
@@ -35,7 +44,6 @@ function buildDraft(source: EntrySource, { entries, user }: WorkingSet): EntryDr
     return {
       baseVersion: version,
       entryId: id,
-      key: id,
       updatedAt,
       values: extractEntryValues(source.entry),
       workerId,
@@ -45,20 +53,25 @@ function buildDraft(source: EntrySource, { entries, user }: WorkingSet): EntryDr
   if ('appointment' in source) {
     const { appointment } = source;
     const values = buildAppointmentValues(appointment, findLastPlace(entries, appointment.caseId));
-    return { ...newEntry, key: appointment.id, values };
+    return { ...newEntry, values };
   }
-  const { caseId = '' } = source;
+  const { caseId = defaultCaseId } = source;
   const values = buildBlankValues(caseId, findLastPlace(entries, caseId), getQuarterHourStart());
-  return { ...newEntry, key: newEntry.entryId, values };
+  return { ...newEntry, values: { ...values, date: source.date ?? values.date } };
 }
 
 /** The stored draft for source if there is one, otherwise a new, unstored draft. */
 export function useInitialDraft(source: EntrySource): EntryDraft {
   const { drafts } = useUserSession();
   const workingSet = useWorkingSet();
+  const defaultCaseId = useDefaultCaseId();
   const [initialDraft] = useState(() => {
-    const newDraft = buildDraft(source, workingSet);
-    return drafts.get(newDraft.key) ?? newDraft;
+    const newDraft = buildDraft(source, workingSet, defaultCaseId);
+    const storedDraft =
+      'appointment' in source
+        ? findAppointmentDraft(drafts.getAll(), source.appointment.id)
+        : drafts.get(newDraft.entryId);
+    return storedDraft ?? newDraft;
   });
   return initialDraft;
 }

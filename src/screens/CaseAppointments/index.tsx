@@ -1,5 +1,128 @@
-import type { ReactNode } from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function CaseAppointmentsScreen(): ReactNode {
-  return null;
+import type { ScreenProps } from '@/navigation/types';
+
+import { Button, Typography } from '@/components/atoms';
+import {
+  CardSegment,
+  Notice,
+  SegmentedControl,
+  StackHeader,
+  StatePanel,
+} from '@/components/molecules';
+import { NoAccessPanel, QueryFallback } from '@/components/organisms';
+import { ListScreen, ScrollScreen } from '@/components/templates';
+import { hasStarted } from '@/domain/appointments';
+import { toLocalDate } from '@/domain/calendar';
+import { useCaseSchedule } from '@/hooks/appointments/useCaseSchedule';
+import { useLogCaseView } from '@/hooks/cases/useLogCaseView';
+import { useNow } from '@/hooks/device/useNow';
+import { useCaseEntries } from '@/hooks/entries/useCaseEntries';
+import { useRefresh } from '@/hooks/sync/useRefresh';
+import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
+import { formatRelativeDate } from '@/i18n/format';
+
+import { AppointmentItem } from '../Today/AppointmentItem';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function CaseAppointmentsScreen({
+  navigation,
+  route,
+}: ScreenProps<'CaseAppointments'>): ReactNode {
+  const { caseId } = route.params;
+  const { t } = useTranslation();
+  const { casesById, isManager, membersById } = useWorkingSet();
+  const { appointments, query } = useCaseSchedule(caseId);
+  const { entries } = useCaseEntries(caseId);
+  const refresh = useRefresh();
+  const now = useNow();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  useLogCaseView(isManager ? caseId : undefined);
+
+  const header = <StackHeader title={t('appointments.title')} />;
+  if (!isManager) {
+    return (
+      <ScrollScreen header={header}>
+        <NoAccessPanel />
+      </ScrollScreen>
+    );
+  }
+
+  const caseFile = casesById.get(caseId);
+  const rows =
+    period === 'upcoming'
+      ? appointments.filter((appointment) => !hasStarted(appointment, now))
+      : appointments.filter((appointment) => hasStarted(appointment, now)).reverse();
+  const isIncomplete = rows.length > 0 && !query.data && !query.isFetching;
+
+  return (
+    <ListScreen
+      data={rows}
+      emptyState={
+        query.data ? (
+          <StatePanel
+            icon={CalendarDays}
+            message={t(`appointments.${period}.window`)}
+            title={t(`appointments.${period}.empty`)}
+          />
+        ) : (
+          <QueryFallback query={query} skeletonHeights={[100, 100, 100]} />
+        )
+      }
+      footer={
+        caseFile?.status === 'active' && (
+          <Button
+            icon={Plus}
+            label={t('appointments.plan')}
+            onPress={() => navigation.navigate('AppointmentEditor', { caseId })}
+          />
+        )
+      }
+      header={header}
+      keyExtractor={({ id }) => id}
+      listFooter={
+        rows.length > 0 && (
+          <Typography centered color="muted" variant="caption">
+            {t(`appointments.${period}.window`)}
+          </Typography>
+        )
+      }
+      refresh={refresh}
+      renderItem={({ index, item }) => (
+        <CardSegment index={index} rowCount={rows.length}>
+          <AppointmentItem
+            appointment={item}
+            entries={entries}
+            now={now}
+            title={formatRelativeDate(toLocalDate(item.start))}
+            workerName={membersById.get(item.workerId)?.displayName}
+          />
+        </CardSegment>
+      )}
+    >
+      {caseFile && (
+        <Typography role="heading" variant="title">
+          {caseFile.name}
+        </Typography>
+      )}
+      <SegmentedControl
+        label={t('appointments.title')}
+        onChange={setPeriod}
+        options={PERIODS.map((value) => ({ label: t(`appointments.${value}.label`), value }))}
+        value={period}
+      />
+      {isIncomplete && (
+        <Notice
+          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+          icon={CloudOff}
+          message={t('appointments.incomplete')}
+        />
+      )}
+    </ListScreen>
+  );
 }

@@ -1,44 +1,69 @@
-import type { ReactNode } from 'react';
-
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Touchable } from '@/components/atoms';
-import { CardList, Notice, StatePanel, TabHeader } from '@/components/molecules';
-import { AppointmentRow } from '@/components/organisms';
+import { CardList, Notice, TabHeader } from '@/components/molecules';
+import { ActionSheet } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { selectAppointmentsOnDate } from '@/domain/appointments';
 import { toLocalDate } from '@/domain/calendar';
 import { useNow } from '@/hooks/device/useNow';
+import { useOpenDocumentation } from '@/hooks/entries/useOpenDocumentation';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRefresh } from '@/hooks/sync/useRefresh';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
-import { formatDate } from '@/i18n/format';
+import { formatDate, formatRelativeDate } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
+import { AppointmentItem } from './AppointmentItem';
+import { EmptyDay } from './EmptyDay';
+import { OpenDocumentationCard } from './OpenDocumentationCard';
 import { StatusCard } from './StatusCard';
+import { WeekStrip } from './WeekStrip';
+
+/** A selection expires when today changes. */
+function useSelectedDate(today: string): [string, (date: string) => void] {
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+  return [
+    selection.selectedOn === today ? selection.date : today,
+    (date) => setSelection({ date, selectedOn: today }),
+  ];
+}
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { appointments, casesById, entries, user } = useWorkingSet();
+  const { appointments, cases, casesById, entries, user } = useWorkingSet();
   const isConnected = useIsConnected();
   const refresh = useRefresh();
   const now = useNow();
   const today = toLocalDate(now);
-  const dayAppointments = selectAppointmentsOnDate(appointments, today);
+  const { openAppointments, standaloneDrafts } = useOpenDocumentation(now);
+  const [selectedDate, selectDate] = useSelectedDate(today);
+  const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
+  const dayAppointments = selectAppointmentsOnDate(appointments, selectedDate);
+  const hasActiveCase = cases.some(({ status }) => status === 'active');
+
+  function planVisit(): void {
+    navigation.navigate('AppointmentEditor', { date: selectedDate });
+  }
+
+  function writeEntry(): void {
+    navigation.navigate('EntryEditor', { date: selectedDate < today ? selectedDate : undefined });
+  }
 
   return (
     <ScrollScreen
-      floatingAction={{
-        label: t('entries.newTitle'),
-        onPress: () => navigation.navigate('EntryEditor', {}),
-      }}
+      floatingAction={
+        hasActiveCase ? { label: t('today.add'), onPress: () => setIsAddMenuOpen(true) } : undefined
+      }
       header={
         <TabHeader
-          caption={formatDate(today, 'weekdayLong')}
-          title={t('common.today')}
+          caption={formatDate(selectedDate, 'weekdayLong')}
+          title={formatRelativeDate(selectedDate, 'weekday')}
           trailing={
             <Touchable
               aria-label={t('auth.profile')}
@@ -52,31 +77,59 @@ export function TodayScreen(): ReactNode {
       refresh={refresh}
     >
       <StatusCard />
+      <WeekStrip
+        appointments={appointments}
+        onSelectDate={selectDate}
+        openAppointments={openAppointments}
+        selectedDate={selectedDate}
+        today={today}
+      />
       {!isConnected && <Notice icon={CloudOff} message={t('sync.offlineNotice')} />}
+      <OpenDocumentationCard
+        openAppointments={openAppointments}
+        standaloneDrafts={standaloneDrafts}
+        today={today}
+      />
       {dayAppointments.length === 0 ? (
-        <StatePanel
-          icon={CalendarCheck}
-          message={t('today.emptyHint')}
-          title={t('today.emptyTitle')}
+        <EmptyDay
+          date={selectedDate}
+          hasActiveCase={hasActiveCase}
+          hasOpenWork={openAppointments.length + standaloneDrafts.length > 0}
+          now={now}
+          onPlanVisit={planVisit}
         />
       ) : (
         <CardList>
-          {dayAppointments.map((appointment) => {
-            const entry = entries.find(({ appointmentId }) => appointmentId === appointment.id);
-            return (
-              <AppointmentRow
-                appointment={appointment}
-                entrySyncState={entry?.syncState}
-                key={appointment.id}
-                now={now}
-                onPress={() =>
-                  navigation.navigate('EntryEditor', entry ? { entry } : { appointment })
-                }
-                title={casesById.get(appointment.caseId)?.name ?? t('common.errors.no_access')}
-              />
-            );
-          })}
+          {dayAppointments.map((appointment) => (
+            <AppointmentItem
+              appointment={appointment}
+              entries={entries}
+              key={appointment.id}
+              now={now}
+              title={casesById.get(appointment.caseId)?.name ?? t('entries.unavailableCase')}
+            />
+          ))}
         </CardList>
+      )}
+      {isAddMenuOpen && (
+        <ActionSheet
+          actions={[
+            {
+              hint: t('today.newEntryHint'),
+              icon: PenLine,
+              label: t('entries.newTitle'),
+              onPress: writeEntry,
+            },
+            {
+              hint: t('today.planVisitHint'),
+              icon: CalendarPlus,
+              label: t('appointments.plan'),
+              onPress: planVisit,
+            },
+          ]}
+          onClose={() => setIsAddMenuOpen(false)}
+          title={t('common.add')}
+        />
       )}
     </ScrollScreen>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,9 +11,9 @@ import { StyleSheet } from 'react-native';
 import type { LocalAppointment, SyncState } from '@/domain/types';
 
 import { metrics } from '@/assets/theme';
-import { Column, Icon, Pill, Row, Touchable, Typography } from '@/components/atoms';
+import { Column, Icon, IconButton, Pill, Row, Touchable, Typography } from '@/components/atoms';
 import { SyncPill } from '@/components/molecules';
-import { hasStarted } from '@/domain/appointments';
+import { hasStarted, needsDocumentation } from '@/domain/appointments';
 import { countMinutesBetween, toLocalTime } from '@/domain/calendar';
 import { formatDuration } from '@/i18n/format';
 
@@ -20,9 +21,13 @@ type Props = {
   appointment: LocalAppointment;
   /** The state of the entry that documents the appointment, if it is in the outbox. */
   entrySyncState?: SyncState;
+  hasDraft: boolean;
   now: string;
+  /** Without it, the row shows a chevron instead of the menu button. */
+  onOpenMenu?: () => void;
   onPress: () => void;
   title: string;
+  workerName?: string;
 };
 
 const COUNTDOWN_MINUTES = 90;
@@ -48,43 +53,69 @@ function DocumentationPill({ appointment, entrySyncState, now }: Props): ReactNo
 }
 
 export function AppointmentRow(props: Props): ReactNode {
-  const { appointment, now, onPress, title } = props;
+  const { appointment, entrySyncState, hasDraft, now, onOpenMenu, onPress, title, workerName } =
+    props;
   const { t } = useTranslation();
+  const startTime = toLocalTime(appointment.start);
   const minutesUntilStart = Math.ceil(countMinutesBetween(now, appointment.start));
   const startsSoon =
-    !appointment.cancellation && minutesUntilStart > 0 && minutesUntilStart <= COUNTDOWN_MINUTES;
+    needsDocumentation(appointment) &&
+    minutesUntilStart > 0 &&
+    minutesUntilStart <= COUNTDOWN_MINUTES;
   const details = [
+    workerName,
     appointment.place,
     startsSoon && t('today.startsIn', { duration: formatDuration(minutesUntilStart) }),
   ].filter(Boolean);
+  const titleColor = appointment.cancellation && !appointment.documented ? 'muted' : 'text';
 
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Column gap={2}>
-        <Typography tabular variant="strong">
-          {toLocalTime(appointment.start)}
-        </Typography>
-        <Typography color="muted" tabular variant="caption">
-          {toLocalTime(appointment.end)}
-        </Typography>
-      </Column>
-      <Column gap={2} grow>
-        <Typography variant="strong">{title}</Typography>
-        {details.length > 0 && (
-          <Typography color="muted" variant="caption">
-            {details.join(' · ')}
+    <Row>
+      <Touchable onPress={onPress} style={styles.content}>
+        <Column gap={2}>
+          <Typography color={titleColor} tabular variant="strong">
+            {startTime}
           </Typography>
-        )}
-        <Row gap={6} style={styles.pills} wrap>
-          <DocumentationPill {...props} />
-        </Row>
-      </Column>
-      <Icon glyph={ChevronRight} />
-    </Touchable>
+          <Typography color="muted" tabular variant="caption">
+            {toLocalTime(appointment.end)}
+          </Typography>
+        </Column>
+        <Column gap={2} grow>
+          <Column gap={2} style={onOpenMenu && styles.menuClearance}>
+            <Typography color={titleColor} variant="strong">
+              {title}
+            </Typography>
+            {details.length > 0 && (
+              <Typography color="muted" variant="caption">
+                {details.join(' · ')}
+              </Typography>
+            )}
+          </Column>
+          <Row gap={6} style={styles.pills} wrap>
+            <DocumentationPill {...props} />
+            {hasDraft && <Pill label={t('entries.draft')} tone="primary" />}
+            {appointment.syncState && !entrySyncState && <SyncPill state={appointment.syncState} />}
+          </Row>
+        </Column>
+        {!onOpenMenu && <Icon glyph={ChevronRight} />}
+      </Touchable>
+      {onOpenMenu && (
+        <Column style={styles.menu}>
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('appointments.menu', { time: startTime })}
+            onPress={onOpenMenu}
+          />
+        </Column>
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, flexDirection: 'row', gap: metrics.gap, paddingVertical: 13 },
+  // Positioned over the row's corner, so that the pills keep the full width.
+  menu: { position: 'absolute', right: -12, top: 2 },
+  menuClearance: { paddingRight: 32 },
   pills: { marginTop: 5 },
-  row: { flexDirection: 'row', gap: metrics.gap, paddingVertical: 13 },
 });
