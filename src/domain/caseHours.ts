@@ -1,8 +1,9 @@
 import type { ApprovalPeriod, CaseFile } from './types';
 
-import { addMonths, getCurrentDate, toMonth } from './calendar';
+import { addDays, addMonths, getCurrentDate, toMonth } from './calendar';
 
 const WARNING_PERCENT = 90;
+const APPROVAL_WARNING_DAYS = 42;
 
 export type UsageLevel = 'exhausted' | 'normal' | 'warning';
 
@@ -14,6 +15,9 @@ export type MonthUsage = {
   period: ApprovalPeriod | undefined;
   usedMinutes: number;
 };
+
+export type ApprovalWarning =
+  { date: string; kind: 'ended' | 'ending' | 'upcoming' } | { date?: undefined; kind: 'missing' };
 
 export function findApprovalPeriod(caseFile: CaseFile, date: string): ApprovalPeriod | undefined {
   return caseFile.approvalPeriods.find(
@@ -56,4 +60,41 @@ export function addEarlierUsage(workingCase: CaseFile, fetchedCase: CaseFile): C
     ...workingCase,
     usedMinutesByMonth: { ...workingCase.usedMinutesByMonth, ...Object.fromEntries(earlierUsage) },
   };
+}
+
+/** A past month is compared with the period that covered its last day. */
+export function calculateUsageUntil(caseFile: CaseFile, month: string, today: string): MonthUsage {
+  const lastDate = addDays(addMonths(month, 1), -1);
+  return calculateMonthUsage(caseFile, lastDate < today ? lastDate : today);
+}
+
+export function hasEarlierMonth(caseFile: CaseFile, month: string): boolean {
+  return [
+    ...caseFile.approvalPeriods.map(({ startDate }) => toMonth(startDate)),
+    ...Object.keys(caseFile.usedMinutesByMonth),
+  ].some((otherMonth) => otherMonth < month);
+}
+
+/** Returns the last approved day, following periods that continue without a gap. */
+function findApprovalEnd(caseFile: CaseFile, { endDate }: ApprovalPeriod): string {
+  const nextPeriod = findApprovalPeriod(caseFile, addDays(endDate, 1));
+  return nextPeriod ? findApprovalEnd(caseFile, nextPeriod) : endDate;
+}
+
+/** Relies on the server's order of approvalPeriods, which is by startDate. */
+export function findApprovalWarning(
+  caseFile: CaseFile,
+  today: string,
+): ApprovalWarning | undefined {
+  const currentPeriod = findApprovalPeriod(caseFile, today);
+  if (currentPeriod) {
+    const date = findApprovalEnd(caseFile, currentPeriod);
+    return date <= addDays(today, APPROVAL_WARNING_DAYS) ? { date, kind: 'ending' } : undefined;
+  }
+  const nextPeriod = caseFile.approvalPeriods.find(({ startDate }) => startDate > today);
+  if (nextPeriod) {
+    return { date: nextPeriod.startDate, kind: 'upcoming' };
+  }
+  const lastPeriod = caseFile.approvalPeriods.at(-1);
+  return lastPeriod ? { date: lastPeriod.endDate, kind: 'ended' } : { kind: 'missing' };
 }

@@ -27,3 +27,21 @@ export function buildSearchPredicate(query: string): (searchKey: string) => bool
       spellings.some((spelling) => searchKey.includes(spelling)),
     );
 }
+
+/** Returns a function that filters items by a query. It builds the search keys on first use. */
+export function createSearch<Item>(
+  items: Item[],
+  getText: (item: Item) => string,
+): (query: string) => Item[] {
+  const searchKeys: string[] = [];
+  return (query) => {
+    if (query.trim() === '') {
+      return items;
+    }
+    const matchesQuery = buildSearchPredicate(query);
+    return items.filter((item, index) => {
+      searchKeys[index] ??= buildSearchKey(getText(item));
+      return matchesQuery(searchKeys[index]);
+    });
+  };
+}

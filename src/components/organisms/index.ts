@@ -8,6 +8,7 @@ export * from './HoursCard';
 export * from './MutationButton';
 export * from './OptionSheet';
 export * from './OverlayHost';
+export * from './PagingFooter';
 export * from './QueryFallback';
 export * from './SelectField';
 export * from './Toasts';

@@ -5,84 +5,86 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/types';
 
-import { Button, Column, Typography } from '@/components/atoms';
-import { CardSegment, SectionHeading, StackHeader, StatePanel } from '@/components/molecules';
-import { EntryRow, HoursCard, NoAccessPanel, QueryFallback } from '@/components/organisms';
-import { ListScreen, ScrollScreen } from '@/components/templates';
-import { getCurrentDate } from '@/domain/calendar';
-import { calculateMonthUsage } from '@/domain/caseHours';
+import { Button, Row } from '@/components/atoms';
+import { SegmentedControl, StackHeader, StatePanel } from '@/components/molecules';
+import { QueryFallback } from '@/components/organisms';
+import { ScrollScreen } from '@/components/templates';
+import { useCaseFile } from '@/hooks/cases/useCaseFile';
 import { useLogCaseView } from '@/hooks/cases/useLogCaseView';
-import { useCaseEntries } from '@/hooks/entries/useCaseEntries';
-import { useRefresh } from '@/hooks/sync/useRefresh';
-import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
+
+import { AttachmentList } from '../Attachments/AttachmentList';
+import { NextVisitCard } from '../OpenDocumentation/NextVisitCard';
+import { CaseHeading } from './CaseHeading';
+import { CaseHours } from './CaseHours';
+import { CaseMenu } from './CaseMenu';
+import { CaseNotice } from './CaseNotice';
+import { EntryList } from './EntryList';
+import { GoalList } from './GoalList';
+
+const SEGMENTS = ['entries', 'attachments', 'goals'] as const;
 
 export function CaseDetailScreen({ navigation, route }: ScreenProps<'CaseDetail'>): ReactNode {
-  const { caseId } = route.params;
+  const { caseId, savedEntryId, segment = 'entries' } = route.params;
   const { t } = useTranslation();
-  const { casesById, membersById } = useWorkingSet();
-  const { entries, query } = useCaseEntries(caseId);
-  const refresh = useRefresh();
-  const caseFile = casesById.get(caseId);
+  const { caseFile, query } = useCaseFile(caseId);
   useLogCaseView(caseFile?.id);
 
   if (!caseFile) {
     return (
       <ScrollScreen header={<StackHeader />}>
-        <NoAccessPanel />
+        <QueryFallback query={query} skeletonHeights={[76, 124, 76, 200]} />
       </ScrollScreen>
     );
   }
 
+  const segmentContents = {
+    attachments: <AttachmentList caseId={caseId} readOnly={caseFile.status === 'archived'} />,
+    entries: undefined,
+    goals: <GoalList caseFile={caseFile} />,
+  };
+
   return (
-    <ListScreen
-      data={entries}
+    <EntryList
+      caseId={caseId}
       emptyState={
-        query.data ? (
-          <StatePanel
-            icon={NotebookPen}
-            message={t('cases.noEntriesHint')}
-            title={t('cases.noEntriesTitle')}
-          />
-        ) : (
-          <QueryFallback query={query} />
-        )
-      }
-      header={<StackHeader />}
-      keyExtractor={({ id }) => id}
-      onEndReached={
-        query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : undefined
-      }
-      refresh={refresh}
-      renderItem={({ index, item }) => (
-        <CardSegment index={index} rowCount={entries.length}>
-          <EntryRow
-            entry={item}
-            onPress={() => navigation.navigate('EntryEditor', { entry: item })}
-            workerName={membersById.get(item.workerId)?.displayName}
-          />
-        </CardSegment>
-      )}
-    >
-      <Column gap={0}>
-        <Typography role="heading" variant="title">
-          {caseFile.name}
-        </Typography>
-        <Typography
-          color="muted"
-          variant="caption"
-        >{`${t(`cases.helpTypes.${caseFile.helpType}`)} · ${caseFile.welfareOffice}`}</Typography>
-        <Typography color="muted" variant="caption">
-          {t('cases.caseLead', { name: membersById.get(caseFile.caseLeadId)?.displayName })}
-        </Typography>
-      </Column>
-      <HoursCard usage={calculateMonthUsage(caseFile, getCurrentDate())} />
-      {caseFile.status === 'active' && (
-        <Button
-          label={t('entries.newTitle')}
-          onPress={() => navigation.navigate('EntryEditor', { caseId })}
+        <StatePanel
+          icon={NotebookPen}
+          message={t(
+            caseFile.status === 'active' ? 'cases.noEntriesHint' : 'cases.noEntriesClosedHint',
+          )}
+          title={t('cases.noEntriesTitle')}
         />
-      )}
-      <SectionHeading title={t('cases.entries')} />
-    </ListScreen>
+      }
+      header={<StackHeader trailing={<CaseMenu caseFile={caseFile} />} />}
+      // The entry editor can return here with another case.
+      key={caseId}
+      replacement={segmentContents[segment]}
+    >
+      <CaseHeading caseFile={caseFile} />
+      {savedEntryId !== undefined && <NextVisitCard savedEntryId={savedEntryId} />}
+      <CaseNotice caseFile={caseFile} />
+      <CaseHours caseFile={caseFile} query={query} />
+      <Row align="stretch" gap={10} wrap>
+        {caseFile.status === 'active' && (
+          <Button
+            grow
+            label={t('entries.newTitle')}
+            onPress={() => navigation.navigate('EntryEditor', { caseId })}
+          />
+        )}
+        <Button
+          grow
+          label={t('cases.serviceRecord')}
+          onPress={() => navigation.navigate('ServiceRecord', { caseId })}
+          variant="soft"
+        />
+      </Row>
+      <SegmentedControl
+        label={t('cases.segmentLabel')}
+        onChange={(value) => navigation.setParams({ segment: value })}
+        options={SEGMENTS.map((value) => ({ label: t(`cases.${value}`), value }))}
+        value={segment}
+      />
+    </EntryList>
   );
 }

@@ -1,15 +1,26 @@
 import type { ReactNode } from 'react';
 
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { MonthUsage } from '@/domain/caseHours';
+import type { CaseFile } from '@/domain/types';
 
-import { Card, Column, Meter, Pill, Row, Typography } from '@/components/atoms';
+import { Card, IconButton, Meter, Pill, Row, Typography } from '@/components/atoms';
+import { addMonths, toMonth } from '@/domain/calendar';
+import { calculateUsageUntil, hasEarlierMonth, type MonthUsage } from '@/domain/caseHours';
 import { formatDate, formatHourCount, formatHours } from '@/i18n/format';
 
-type Props = { usage: MonthUsage };
+type Props = {
+  caseFile: CaseFile;
+  /** Replaces the figures while the used minutes of month are unknown. */
+  fallback?: ReactNode;
+  month: string;
+  onMonthChange: (month: string) => void;
+  today: string;
+};
 
 const LEVEL_PILLS = {
   exhausted: { icon: TriangleAlert, tone: 'danger' },
@@ -17,42 +28,71 @@ const LEVEL_PILLS = {
   warning: { icon: TriangleAlert, tone: 'warning' },
 } as const;
 
-export function HoursCard({
-  usage: { level, month, percent, period, usedMinutes },
-}: Props): ReactNode {
+function UsageFigures({ level, percent, period, usedMinutes }: MonthUsage): ReactNode {
   const { t } = useTranslation();
-  const grantedMinutes = period?.grantedMinutesPerMonth ?? 0;
+  if (!period) {
+    return (
+      <>
+        <Typography tabular variant="heading">
+          {formatHours(usedMinutes)}
+        </Typography>
+        <Typography color="muted" variant="caption">
+          {t('cases.noApproval')}
+        </Typography>
+      </>
+    );
+  }
+  const grantedMinutes = period.grantedMinutesPerMonth;
   const remainder = t(usedMinutes > grantedMinutes ? 'cases.hoursOver' : 'cases.hoursLeft', {
     hours: formatHours(Math.abs(grantedMinutes - usedMinutes)),
   });
   return (
-    <Card style={styles.card}>
-      <Row>
-        <Column gap={0} grow>
-          <Typography color="muted" variant="caption">
-            {formatDate(month, 'month')}
-          </Typography>
-          <Typography tabular variant="heading">
-            {period
-              ? t('cases.usedOfGranted', {
-                  granted: formatHours(grantedMinutes),
-                  used: formatHourCount(usedMinutes),
-                })
-              : formatHours(usedMinutes)}
-          </Typography>
-        </Column>
-        {period && <Pill label={`${percent} %`} {...LEVEL_PILLS[level]} />}
+    <>
+      <Row gap={6} spread wrap>
+        <Typography tabular variant="heading">
+          {t('cases.usedOfGranted', {
+            granted: formatHours(grantedMinutes),
+            used: formatHourCount(usedMinutes),
+          })}
+        </Typography>
+        <Pill label={`${percent} %`} {...LEVEL_PILLS[level]} />
       </Row>
-      {period && <Meter label={t('cases.usedHours')} level={level} percent={percent} />}
+      <Meter label={t('cases.usedHours')} level={level} percent={percent} />
       <Typography color="muted" variant="caption">
-        {period
-          ? `${remainder} · ${t('cases.approvedUntil', { date: formatDate(period.endDate) })}`
-          : t('cases.noApproval')}
+        {`${remainder} · ${t('cases.approvedUntil', { date: formatDate(period.endDate) })}`}
       </Typography>
+    </>
+  );
+}
+
+export function HoursCard({ caseFile, fallback, month, onMonthChange, today }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Row gap={0} style={styles.monthRow}>
+        <Typography aria-live="polite" color="muted" style={styles.month} variant="caption">
+          {formatDate(month, 'monthYear')}
+        </Typography>
+        <IconButton
+          disabled={!hasEarlierMonth(caseFile, month)}
+          icon={ChevronLeft}
+          label={t('common.previousMonth')}
+          onPress={() => onMonthChange(addMonths(month, -1))}
+        />
+        <IconButton
+          disabled={month >= toMonth(today)}
+          icon={ChevronRight}
+          label={t('common.nextMonth')}
+          onPress={() => onMonthChange(addMonths(month, 1))}
+        />
+      </Row>
+      {fallback ?? <UsageFigures {...calculateUsageUntil(caseFile, month, today)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
+  card: { gap: 8, paddingTop: 2 },
+  month: { flex: 1 },
+  monthRow: { marginBottom: -10, marginRight: -12 },
 });
