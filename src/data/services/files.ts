@@ -25,3 +25,14 @@ export async function downloadFile(
   });
   return data;
 }
+
+/** Omits null fields, which FormData would send as the text "null". */
+export function buildFormData(fields: Record<string, unknown>): FormData {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== null) {
+      formData.append(name, value as Blob | string);
+    }
+  }
+  return formData;
+}

@@ -3,6 +3,8 @@ export * from './auth';
 export * from './cases';
 export * from './common';
 export * from './entries';
+export * from './files';
 export * from './organisation';
+export * from './serviceRecords';
 export * from './sync';
 export * from './today';

@@ -1,17 +1,49 @@
+import type { Device, FileContent } from '@/device/types';
+
+import { postAttachment } from '@/data/services/attachments';
+import { RequestError } from '@/domain/errors';
+
 import type { OperationHandler } from './types';
 
+import { addCachedAttachment } from '../attachmentCache';
+import { trackUpload } from '../uploadProgress';
+
+/** The content is in `device.encryptedFiles`, under id. */
 export type AttachmentOperation = {
   caption: string;
   caseId: string;
+  contentType: string;
+  encryptionKey: string;
   entryId: null | string;
   fileName: string;
   id: string;
   kind: 'attachment';
+  sizeBytes: number;
 };
+
+export async function readQueuedFile(
+  { contentType, encryptionKey, fileName, id }: AttachmentOperation,
+  device: Device,
+): Promise<FileContent> {
+  const base64 = await device.encryptedFiles.readFile(id, encryptionKey);
+  if (base64 === null) {
+    // A 4xx status marks the item as failed. Retrying it would block the queue forever.
+    throw new RequestError('file_missing', 410);
+  }
+  return { base64, contentType, fileName };
+}
 
 export const attachmentHandler: OperationHandler<AttachmentOperation> = {
   dependsOn: ({ entryId }, { operation }) =>
     operation.kind === 'entry' && operation.entry.id === entryId,
   queue: 'files',
-  send: (operation, { api }) => api.postForm('/attachments', operation),
+  releaseResources: ({ id }, device) => void device.encryptedFiles.deleteFile(id),
+  async send(operation, { api, device, queryClient }) {
+    const { caption, caseId, entryId, id } = operation;
+    const attachment = await trackUpload(id, async (reportProgress) => {
+      const file = device.createFormFile(await readQueuedFile(operation, device));
+      return postAttachment(api, { caption, caseId, entryId, file, id }, reportProgress);
+    });
+    await addCachedAttachment(queryClient, attachment);
+  },
 };
