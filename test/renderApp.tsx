@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import type { Member } from '@/domain/types';
+import type { Operation } from '@/sync/operations';
 
 import { App } from '@/App';
 import { SessionController } from '@/session/sessionController';
@@ -17,6 +18,8 @@ export const API_ORIGIN = 'https://api.fallnah.test';
 type Options = SeedData & {
   /** Runs before the app starts. */
   prepare?: (environment: { api: FakeApi; phone: FakePhone }) => void;
+  /** Are in the outbox when the app starts. */
+  queuedOperations?: Operation[];
   /** Null starts the app signed out. */
   signedInAs?: Member | null;
 };
@@ -31,19 +34,32 @@ export function advanceTime(durationMs: number) {
   return runAndSettle(() => undefined, durationMs);
 }
 
-async function storeSession(api: FakeApi, phone: FakePhone, member: Member) {
+async function storeSession(
+  api: FakeApi,
+  phone: FakePhone,
+  member: Member,
+  queuedOperations: Operation[],
+) {
   const controller = new SessionController(API_ORIGIN, phone.device, createAppStore());
   await controller.signIn(api.createSignInCode(member));
   await controller.enableUnlock();
+  for (const operation of queuedOperations) {
+    controller.userSession.outbox.enqueue(operation);
+  }
   controller.userSession.close();
 }
 
 /** Renders the whole app on a fake phone against the fake API. */
-export async function renderApp({ prepare, signedInAs = WORKER, ...seedData }: Options = {}) {
+export async function renderApp({
+  prepare,
+  queuedOperations = [],
+  signedInAs = WORKER,
+  ...seedData
+}: Options = {}) {
   const api = new FakeApi(seedData);
   const phone = createFakePhone(api);
   if (signedInAs) {
-    await storeSession(api, phone, signedInAs);
+    await storeSession(api, phone, signedInAs, queuedOperations);
   }
   prepare?.({ api, phone });
 

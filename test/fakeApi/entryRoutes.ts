@@ -7,7 +7,11 @@ import { buildEntry } from '../factories';
 import { canReadEntry } from './database';
 import { authorizeCase, type FakeRequest, Refusal, type RouteHandler } from './request';
 
-function writeVersion({ database, user }: FakeRequest, entry: Entry, baseVersion: number) {
+export function writeVersion(
+  { database, user }: Pick<FakeRequest, 'database' | 'user'>,
+  entry: Entry,
+  baseVersion: number,
+) {
   const savedEntry = {
     ...entry,
     updatedAt: getCurrentInstant(),
@@ -17,6 +21,14 @@ function writeVersion({ database, user }: FakeRequest, entry: Entry, baseVersion
   database.entries.set(entry.id, savedEntry);
   database.revisions.push(savedEntry);
   return savedEntry;
+}
+
+function authorizeEdit(request: FakeRequest, caseId: string | undefined) {
+  const caseFile = authorizeCase(request, caseId);
+  if (caseFile.status === 'archived') {
+    throw new Refusal(422, 'case_archived');
+  }
+  return caseFile;
 }
 
 function changeEntry(
@@ -53,7 +65,7 @@ function changeEntry(
 export const entryRoutes: Record<string, RouteHandler> = {
   'DELETE /entries/{id}'(request) {
     const entry = request.database.entries.get(request.pathIds[0]);
-    authorizeCase(request, entry?.caseId);
+    authorizeEdit(request, entry?.caseId);
     return changeEntry(request, entry, Number(request.query.version), { deleted: true });
   },
   'GET /cases/{id}/entries'(request) {
@@ -83,9 +95,15 @@ export const entryRoutes: Record<string, RouteHandler> = {
   'PUT /entries/{id}'(request) {
     const { version, ...content } = request.body;
     const [id] = request.pathIds;
-    const caseFile = authorizeCase(request, content.caseId);
+    const caseFile = authorizeEdit(request, content.caseId);
     if (content.date > getCurrentDate()) {
       throw new Refusal(422, 'future_date');
+    }
+    if (
+      content.appointmentId &&
+      request.database.appointments.get(content.appointmentId)?.caseId !== caseFile.id
+    ) {
+      throw new Refusal(422, 'invalid_reference');
     }
     const entry = request.database.entries.get(id);
     if (entry) {

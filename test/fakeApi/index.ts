@@ -1,11 +1,11 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import type { Socket, SocketListeners } from '@/device/types';
-import type { Credentials, Member } from '@/domain/types';
+import type { CaseFile, Credentials, Entry, Member } from '@/domain/types';
 
-import { ORGANISATION } from '../factories';
+import { CASE_ID, MANAGER, ORGANISATION } from '../factories';
 import { createDatabase, type FakeDatabase, type SeedData } from './database';
-import { entryRoutes } from './entryRoutes';
+import { entryRoutes, writeVersion } from './entryRoutes';
 import { FakeLiveServer } from './liveServer';
 import { Refusal, type RouteHandler } from './request';
 import { syncRoutes } from './syncRoutes';
@@ -55,6 +55,17 @@ export class FakeApi {
     const code = `CODE-${user.id}`;
     this.userIdsByCode.set(code, user.id);
     return code;
+  }
+
+  editCase(changes: Partial<CaseFile>, caseId = CASE_ID) {
+    this.database.cases.set(caseId, { ...this.database.cases.get(caseId), ...changes });
+  }
+
+  /** Writes the next version of an entry, as a manager on another phone would. */
+  editEntry(entryId: string, changes: Partial<Entry>) {
+    const { database } = this;
+    const entry = database.entries.get(entryId);
+    return writeVersion({ database, user: MANAGER }, { ...entry, ...changes }, entry.version);
   }
 
   /** Applies fault to the next request whose `METHOD /path` starts with requestLinePrefix. */
