@@ -1,4 +1,3 @@
-import decodeQR from 'qr/decode.js';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import {
@@ -11,8 +10,9 @@ import {
 
 import type { QrScannerProps } from '../types';
 
+import { decodeSnapshot } from './qrDecoder';
+
 const OBJECT_TYPES: ScannedObjectType[] = ['qr'];
-const DECODE_SIZE_PX = 400;
 const POLL_INTERVAL_MS = 250;
 
 function IosScanner({ onScan }: QrScannerProps): ReactNode {
@@ -29,20 +29,12 @@ function IosScanner({ onScan }: QrScannerProps): ReactNode {
   return <Camera device="back" isActive outputs={[objectOutput]} style={StyleSheet.absoluteFill} />;
 }
 
-async function decodeSnapshot(camera: CameraRef): Promise<string> {
-  const snapshot = await camera.takeSnapshot();
-  const side = Math.min(snapshot.width, snapshot.height);
-  const left = Math.floor((snapshot.width - side) / 2);
-  const top = Math.floor((snapshot.height - side) / 2);
-  const square = snapshot.crop(left, top, left + side, top + side);
-  const resized = square.resize(DECODE_SIZE_PX, DECODE_SIZE_PX);
+async function scanPreview(camera: CameraRef): Promise<string | undefined> {
   try {
-    const { buffer, height, width } = resized.toRawPixelData();
-    return decodeQR({ data: new Uint8Array(buffer), height, width });
-  } finally {
-    for (const image of [resized, square, snapshot]) {
-      image.dispose();
-    }
+    return await decodeSnapshot(await camera.takeSnapshot());
+  } catch {
+    // The frame contains no code, or the preview has not started yet.
+    return undefined;
   }
 }
 
@@ -52,24 +44,39 @@ function AndroidScanner({ onScan }: QrScannerProps): ReactNode {
   const reportScan = useEffectEvent(onScan);
 
   useEffect(() => {
-    let isDecoding = false;
-    const interval = setInterval(() => {
-      if (isDecoding || !cameraRef.current) {
+    let isMounted = true;
+    let timeoutId = setTimeout(() => void pollPreview(), POLL_INTERVAL_MS);
+
+    async function pollPreview(): Promise<void> {
+      const value = cameraRef.current && (await scanPreview(cameraRef.current));
+      if (!isMounted) {
         return;
       }
-      isDecoding = true;
-      decodeSnapshot(cameraRef.current)
-        .then((value) => reportScan(value))
-        // A frame without a code rejects, as does a preview that has not started yet.
-        .catch(() => undefined)
-        .finally(() => {
-          isDecoding = false;
-        });
-    }, POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
+      // The interval starts after decoding, so a slow phone keeps time for touch events.
+      timeoutId = setTimeout(() => void pollPreview(), POLL_INTERVAL_MS);
+      if (value) {
+        reportScan(value);
+      }
+    }
+
+    return () => {
+      isMounted = false;
+      clearTimeout(timeoutId);
+    };
   }, []);
 
-  return <Camera device="back" isActive ref={cameraRef} style={StyleSheet.absoluteFill} />;
+  return (
+    <Camera
+      device="back"
+      // The default mode, a SurfaceView, does not support the scan frame's clipping and layering.
+      implementationMode="compatible"
+      isActive
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
-export const QrScanner = Platform.OS === 'ios' ? IosScanner : AndroidScanner;
+export function QrScanner(props: QrScannerProps): ReactNode {
+  return Platform.OS === 'ios' ? <IosScanner {...props} /> : <AndroidScanner {...props} />;
+}

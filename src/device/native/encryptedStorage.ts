@@ -2,7 +2,7 @@ import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 
 import type { EncryptedStorage } from '../types';
 
-const ENCRYPTION_KEY_LENGTH = 32;
+const ENCRYPTION_KEY_PATTERN = /^[!-~]{32}$/;
 
 const openedStores = new Map<string, MMKV>();
 
@@ -17,10 +17,10 @@ export const encryptedStorage: EncryptedStorage = {
     }
   },
   openStore(storeId, encryptionKey) {
-    // MMKV stores plain text for an empty key and truncates a long one.
-    if (encryptionKey.length !== ENCRYPTION_KEY_LENGTH) {
+    // MMKV stores plain text for an empty key and truncates one of more than 32 bytes.
+    if (!ENCRYPTION_KEY_PATTERN.test(encryptionKey)) {
       throw new Error(
-        `encryptionKey must have ${ENCRYPTION_KEY_LENGTH} characters, got ${encryptionKey.length}`,
+        `encryptionKey must be 32 printable ASCII characters, got length ${encryptionKey.length}`,
       );
     }
     const store = createMMKV({

@@ -9,14 +9,16 @@ const PROMPT_TIMEOUT_MS = 60_000;
 
 const listeners = new Set<(status: AppStatus) => void>();
 let openPromptCount = 0;
+/**
+ * Set while a system prompt has paused the Android activity. It is compared on resume, because
+ * JavaScript timers do not fire while the activity is paused.
+ */
+let resumeDeadlineMs: number | undefined;
 let status = readStatus();
-let statusChangedAtMs = Date.now();
 
 function readStatus(): AppStatus {
-  if (AppState.currentState === 'background') {
-    return Platform.OS === 'android' && openPromptCount > 0 ? 'inactive' : 'background';
-  }
-  return AppState.currentState === 'active' ? 'active' : 'inactive';
+  const state = AppState.currentState;
+  return state === 'active' || state === 'background' ? state : 'inactive';
 }
 
 function publishStatus(nextStatus: AppStatus): void {
@@ -24,18 +26,23 @@ function publishStatus(nextStatus: AppStatus): void {
     return;
   }
   status = nextStatus;
-  statusChangedAtMs = Date.now();
   for (const listener of listeners) {
     listener(nextStatus);
   }
 }
 
 AppState.addEventListener('change', () => {
-  const isPromptOverdue = openPromptCount > 0 && Date.now() - statusChangedAtMs > PROMPT_TIMEOUT_MS;
-  if (status === 'inactive' && isPromptOverdue) {
+  const nextStatus = readStatus();
+  if (Platform.OS === 'android' && nextStatus === 'background' && openPromptCount > 0) {
+    resumeDeadlineMs = Date.now() + PROMPT_TIMEOUT_MS;
+    publishStatus('inactive');
+    return;
+  }
+  if (resumeDeadlineMs !== undefined && Date.now() > resumeDeadlineMs) {
     publishStatus('background');
   }
-  publishStatus(readStatus());
+  resumeDeadlineMs = undefined;
+  publishStatus(nextStatus);
 });
 
 /** Android reports permission and unlock prompts as `background`; this reports them as `inactive`. */
@@ -44,10 +51,10 @@ export async function runSystemPrompt<Result>(showPrompt: () => Promise<Result>)
   try {
     return await showPrompt();
   } finally {
-    setTimeout(() => {
-      openPromptCount -= 1;
-      publishStatus(readStatus());
-    }, RESUME_TIMEOUT_MS);
+    openPromptCount -= 1;
+    if (resumeDeadlineMs !== undefined) {
+      resumeDeadlineMs = Math.min(resumeDeadlineMs, Date.now() + RESUME_TIMEOUT_MS);
+    }
   }
 }
 

@@ -11,6 +11,8 @@ export const notifier: Notifier = {
       id: 'reminders',
       importance: AndroidImportance.HIGH,
       name: i18n.t('common.reminders'),
+      // Notifee plays no sound by default, on either platform.
+      sound: 'default',
     });
     // Notifee throws on a past timestamp.
     if (timestampMs <= Date.now()) {
@@ -21,6 +23,7 @@ export const notifier: Notifier = {
         android: { channelId, pressAction: { id: 'default' }, smallIcon: 'ic_notification' },
         body,
         id,
+        ios: { sound: 'default' },
         title,
       },
       {

@@ -51,9 +51,12 @@ export const permissions: Permissions = {
   async check(name) {
     const statuses = await checkStatuses(name);
     if (statuses.includes('granted')) {
+      // Granted in Settings. If the grant expires, the permission can be requested again.
+      await plainStorage.removeItem(buildDenialKey(name));
       return 'granted';
     }
-    const wasDenied = (await plainStorage.getItem(buildDenialKey(name))) !== null;
+    const wasDenied =
+      Platform.OS === 'android' && (await plainStorage.getItem(buildDenialKey(name))) !== null;
     // In react-native-permissions, `denied` means that the permission can still be requested.
     return statuses.includes('denied') && !wasDenied ? 'undetermined' : 'denied';
   },
