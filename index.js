@@ -2,14 +2,18 @@
 import './src/device/native/polyfills';
 
 import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, TurboModuleRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { resolveApiOrigin } from './src/config';
 import { nativeDevice } from './src/device/native';
 
-const apiOrigin = resolveApiOrigin(process.env.FALLNAH_API_ORIGIN, __DEV__);
+const apiOrigin = resolveApiOrigin({
+  bundleUrl: TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL,
+  configuredOrigin: process.env.FALLNAH_API_ORIGIN,
+  isDevelopment: __DEV__,
+});
 
 function NativeApp() {
   return createElement(App, { apiOrigin, device: nativeDevice });

@@ -1,13 +1,26 @@
-const DEVELOPMENT_API_ORIGIN = 'http://localhost:8000';
+const DEVELOPMENT_API_PORT = 8000;
 
-/** Validates the build-time value of FALLNAH_API_ORIGIN. Release builds require HTTPS. */
-export function resolveApiOrigin(
-  configuredOrigin: string | undefined,
-  isDevelopment: boolean,
-): string {
-  const origin = configuredOrigin ?? (isDevelopment ? DEVELOPMENT_API_ORIGIN : '');
+type BuildSettings = {
+  /** Metro's URL in a debug build, or the location of the embedded bundle. */
+  bundleUrl: string;
+  /** The build-time value of FALLNAH_API_ORIGIN. */
+  configuredOrigin: string | undefined;
+  isDevelopment: boolean;
+};
+
+/** A release build requires an HTTPS origin. A debug build defaults to the host that runs Metro. */
+export function resolveApiOrigin({
+  bundleUrl,
+  configuredOrigin = '',
+  isDevelopment,
+}: BuildSettings): string {
+  const origin = configuredOrigin.trim().replace(/\/$/, '');
   if (!isDevelopment && !origin.startsWith('https://')) {
     throw new Error(`FALLNAH_API_ORIGIN must start with https://, got "${origin}"`);
   }
-  return origin.replace(/\/$/, '');
+  if (origin) {
+    return origin;
+  }
+  const metroHost = bundleUrl.startsWith('http') ? new URL(bundleUrl).hostname : 'localhost';
+  return `http://${metroHost}:${DEVELOPMENT_API_PORT}`;
 }
