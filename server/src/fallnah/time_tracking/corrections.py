@@ -92,13 +92,16 @@ async def require_no_overlap(
     session: AsyncSession, work_session_id: UUID, request: WorkSessionRequest
 ) -> None:
     """A running session extends to the present. Any other without an end covers only its start."""
+    # Clock events have seconds and corrections do not, so a shared minute is not an overlap.
+    first_minute_end = request.start.replace(second=0, microsecond=0) + dt.timedelta(minutes=1)
+    last_minute_start = request.end.replace(second=0, microsecond=0)
     other = await find_latest_session(
         session,
         request.user_id,
         WorkSession.id != work_session_id,
-        WorkSession.start < request.end,
+        WorkSession.start < last_minute_start,
         or_(
-            WorkSession.end > request.start,
+            WorkSession.end >= first_minute_end,
             and_(WorkSession.end.is_(None), WorkSession.start >= request.start),
         ),
     )
@@ -108,7 +111,7 @@ async def require_no_overlap(
     if latest is None or latest.id == work_session_id:
         return
     is_running = latest.end is None and not is_expired(latest.start, get_current_instant())
-    if is_running and latest.start < request.end:
+    if is_running and latest.start < last_minute_start:
         raise SessionOverlapError(latest)
 
 
