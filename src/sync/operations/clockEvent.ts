@@ -1,11 +1,23 @@
-import type { Schemas } from '@/domain/types';
+import type { SessionEvent } from '@/domain/workSessions';
+
+import { postClockEvent } from '@/data/services/time';
 
 import type { OperationHandler } from './types';
 
-export type ClockEventOperation = { event: Schemas['ClockEventRequest']; kind: 'clockEvent' };
+import { updateSnapshot } from '../snapshot';
+
+export type ClockEventOperation = SessionEvent & { kind: 'clockEvent' };
 
 export const clockEventHandler: OperationHandler<ClockEventOperation> = {
-  dependsOn: (_, { operation }) => operation.kind === 'clockEvent',
+  // A refused clock-in blocks the rest of its session, which the server would otherwise apply to
+  // any open session. No other refusal blocks an event.
+  dependsOn: ({ workSessionId }, { operation, state }) =>
+    operation.kind === 'clockEvent' &&
+    operation.workSessionId === workSessionId &&
+    (state === 'pending' || operation.event.type === 'in'),
   queue: 'records',
-  send: ({ event }, { api }) => api.post('/clock-events', event),
+  async send({ event }, { api, queryClient }) {
+    const clock = await postClockEvent(api, event);
+    await updateSnapshot(queryClient, (snapshot) => ({ ...snapshot, clock }));
+  },
 };
