@@ -21,7 +21,9 @@ export function calculateReminderTimestamps(
     return {};
   }
   return {
-    break: findOpenBreak(runningSession) ? undefined : Date.parse(calculateBreakDeadline(sessions, runningSession)),
+    break: findOpenBreak(runningSession)
+      ? undefined
+      : Date.parse(calculateBreakDeadline(sessions, runningSession)),
     clockOut: Date.parse(runningSession.start) + CLOCK_OUT_REMINDER_MINUTES * MINUTE_MS,
   };
 }

@@ -29,7 +29,12 @@ export function hasAllTimes(values: TimeValues): boolean {
 }
 
 /** Converts complete values to instants. A time before startTime is on the next day. */
-export function resolveSessionTimes({ breaks, date, endTime, startTime }: TimeValues): SessionTimes {
+export function resolveSessionTimes({
+  breaks,
+  date,
+  endTime,
+  startTime,
+}: TimeValues): SessionTimes {
   function resolveTime(time: string): string {
     return toInstant(time < startTime ? addDays(date, 1) : date, time);
   }

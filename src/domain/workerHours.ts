@@ -18,7 +18,11 @@ export function sumWorkerHours(
     }
   }
   const items = [...minutesByCaseId]
-    .map(([caseId, minutes]) => ({ caseId, caseName: casesById.get(caseId)?.name ?? null, minutes }))
+    .map(([caseId, minutes]) => ({
+      caseId,
+      caseName: casesById.get(caseId)?.name ?? null,
+      minutes,
+    }))
     .sort((a, b) => b.minutes - a.minutes);
   return { items, month, totalMinutes: items.reduce((total, { minutes }) => total + minutes, 0) };
 }

@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/components/templates';
 import { UserSessionContext } from '@/hooks/session/useSession';
 import { useOutboxItems } from '@/hooks/sync/useOutboxItems';
 import { useSnapshotQuery, WorkingSetContext } from '@/hooks/sync/useWorkingSet';
+import { useReminderScheduling } from '@/hooks/time/useReminderScheduling';
 import { buildWorkingSet } from '@/sync/overlay';
 
 import type { CaseLink } from './useCaseLink';
@@ -38,11 +39,18 @@ function WorkingSetProvider({ children }: { children: ReactNode }): ReactNode {
   return <WorkingSetContext value={workingSet}>{children}</WorkingSetContext>;
 }
 
+/** A separate component, so that its update every minute does not render the navigator. */
+function ReminderScheduler(): ReactNode {
+  useReminderScheduling();
+  return null;
+}
+
 export function SignedInApp({ caseLink, userSession }: Props): ReactNode {
   return (
     <UserSessionContext value={userSession}>
       <QueryClientProvider client={userSession.queryClient}>
         <WorkingSetProvider>
+          <ReminderScheduler />
           <StackNavigator caseLink={caseLink} />
         </WorkingSetProvider>
       </QueryClientProvider>

@@ -1,3 +1,4 @@
+export * from './BalanceText';
 export * from './CardList';
 export * from './CardSegment';
 export * from './DateTimeField';
@@ -9,6 +10,7 @@ export * from './FloatingButton';
 export * from './FormTextField';
 export * from './ListRow';
 export * from './LoadingCards';
+export * from './MemberLabel';
 export * from './MonthSwitcher';
 export * from './Notice';
 export * from './OpenWorkCard';

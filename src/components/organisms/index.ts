@@ -1,5 +1,6 @@
 export * from './ActionSheet';
 export * from './AppointmentRow';
+export * from './BalanceCards';
 export * from './CameraScanner';
 export * from './CaseCard';
 export * from './EntryRow';
@@ -13,3 +14,4 @@ export * from './QueryFallback';
 export * from './SelectField';
 export * from './Toasts';
 export * from './VisitStartFields';
+export * from './WorkSessionRow';

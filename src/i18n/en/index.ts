@@ -7,4 +7,5 @@ export * from './files';
 export * from './organisation';
 export * from './serviceRecords';
 export * from './sync';
+export * from './time';
 export * from './today';
