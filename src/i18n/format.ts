@@ -77,3 +77,17 @@ export function formatBalance(minutes: number): string {
 export function formatMoney(cents: number): string {
   return (cents / 100).toLocaleString(i18n.language, { currency: 'EUR', style: 'currency' });
 }
+
+/** Two decimals, without grouping or unit: "1265.40". */
+export function formatDecimal(value: number): string {
+  return value.toLocaleString(i18n.language, {
+    maximumFractionDigits: 2,
+    minimumFractionDigits: 2,
+    useGrouping: false,
+  });
+}
+
+/** Hours as a factor of an amount: "7.25 h". */
+export function formatDecimalHours(minutes: number): string {
+  return i18n.t('billing.decimalHours', { hours: formatDecimal(minutes / 60) });
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import FileText from 'lucide-react-native/icons/file-text';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '@/components/atoms';
+import { announceError } from '@/components/organisms';
+import { buildInvoiceFileName, type Invoice } from '@/domain/billing';
+import { getErrorCode } from '@/domain/errors';
+import { useShareDownload } from '@/hooks/files/useShareDownload';
+import { useIsConnected } from '@/hooks/sync/useIsConnected';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
+
+type Props = { fileKey: string; invoice: Invoice };
+
+export function PdfActions({ fileKey, invoice }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const isConnected = useIsConnected();
+  const shareDownload = useShareDownload();
+  const file = { contentType: 'application/pdf', fileName: buildInvoiceFileName(invoice) };
+
+  function sharePdf(): void {
+    shareDownload.mutate(
+      { ...file, path: `/files/${fileKey}` },
+      { onError: (error) => announceError(getErrorCode(error)) },
+    );
+  }
+
+  return (
+    <Row align="stretch" wrap>
+      <Button
+        disabled={!isConnected}
+        grow
+        icon={FileText}
+        label={t('invoices.viewPdf')}
+        onPress={() =>
+          navigation.navigate('FileViewer', { ...file, caseId: invoice.caseId, fileKey })
+        }
+        variant="soft"
+      />
+      <Button
+        disabled={!isConnected}
+        grow
+        icon={Share2}
+        label={t('common.share')}
+        loading={shareDownload.isPending}
+        onPress={sharePdf}
+        variant="soft"
+      />
+    </Row>
+  );
+}
