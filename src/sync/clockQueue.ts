@@ -46,9 +46,7 @@ export function buildRecordedSession(
 }
 
 export function discardSessionEvents(outbox: Outbox, workSessionId: string): void {
-  for (const { id } of selectSessionItems(outbox.getAll(), workSessionId)) {
-    outbox.delete(id);
-  }
+  outbox.deleteItems(selectSessionItems(outbox.getAll(), workSessionId));
 }
 
 /** Discarding a clock-in also discards the rest of its session. */

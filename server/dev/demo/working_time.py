@@ -154,8 +154,7 @@ def build_work_session(
     contract: Contract, day: dt.date, target_minutes: int, last_visit_end: dt.datetime | None
 ) -> WorkSession:
     """Return a session of about target_minutes that ends after last_visit_end."""
-    work_session_id = build_demo_id(contract.member.id, "work session", day)
-    generator = random.Random(str(work_session_id))
+    generator = random.Random(str(build_demo_id(contract.member.id, "work session", day)))
     worked_minutes = target_minutes + generator.randint(-20, 28)
     break_minutes = calculate_required_break_minutes(worked_minutes, BREAK_RULE_MINUTES)
     duration = (worked_minutes + break_minutes) * ONE_MINUTE
@@ -165,7 +164,6 @@ def build_work_session(
     break_start = start + generator.randint(200, 240) * ONE_MINUTE
     break_end = break_start + break_minutes * ONE_MINUTE
     work_session = WorkSession(
-        id=work_session_id,
         user_id=contract.member.id,
         method="qr" if generator.random() < 0.75 else "location",
         site_id=build_demo_id("site", contract.site_name),

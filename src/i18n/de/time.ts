@@ -8,8 +8,6 @@ export const time: typeof en.time = {
     current: 'Aktuell: {{kind}}, {{range}}',
     dayCount_one: '1 Tag',
     dayCount_other: '{{count}} Tage',
-    emptyHint:
-      'Deine Leitung trägt Urlaub und Krankheit ein. An diesen Tagen gilt das Soll als erfüllt.',
     effectHint: 'Bei Abwesenheit gilt das Soll im Arbeitszeitkonto als erfüllt.',
     emptyTitle: 'Keine Abwesenheiten',
     firstDay: 'Erster Tag',
@@ -26,6 +24,8 @@ export const time: typeof en.time = {
     removeTitle: 'Abwesenheit entfernen?',
     title: 'Abwesenheiten',
     upcoming: 'Aktuell und geplant',
+    workerHint:
+      'Deine Leitung trägt Urlaub und Krankheit ein. An diesen Tagen gilt das Soll als erfüllt.',
   },
   account: {
     addSession: 'Arbeitszeit nachtragen',

@@ -6,7 +6,6 @@ export const time = {
     current: 'Now: {{kind}}, {{range}}',
     dayCount_one: '1 day',
     dayCount_other: '{{count}} days',
-    emptyHint: 'Your manager enters vacation and sick leave. Those days count as met.',
     effectHint: 'Absent workdays count as met in the time account.',
     emptyTitle: 'No absences',
     firstDay: 'First day',
@@ -22,6 +21,7 @@ export const time = {
     removeTitle: 'Remove absence?',
     title: 'Absences',
     upcoming: 'Current and planned',
+    workerHint: 'Your manager enters vacation and sick leave. Those days count as met.',
   },
   account: {
     addSession: 'Add working time',

@@ -10,7 +10,7 @@ import type { Absence } from '@/domain/absences';
 import type { ScreenProps } from '@/navigation/types';
 
 import { metrics } from '@/assets/theme';
-import { Column } from '@/components/atoms';
+import { Column, Typography } from '@/components/atoms';
 import {
   CardSegment,
   MemberLabel,
@@ -52,6 +52,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>): 
     ...buildSection(t('time.absences.upcoming'), upcomingAbsences),
     ...buildSection(t('time.absences.past'), pastAbsences),
   ];
+  const hint = t(isManager ? 'time.absences.effectHint' : 'time.absences.workerHint');
   const addAction = {
     label: t('time.absences.add'),
     onPress: () => navigation.navigate('AbsenceEditor', { userId: member.id }),
@@ -65,7 +66,7 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>): 
           <StatePanel
             action={canEdit ? { ...addAction, icon: Plus } : undefined}
             icon={TreePalm}
-            message={t(isManager ? 'time.absences.effectHint' : 'time.absences.emptyHint')}
+            message={hint}
             title={t('time.absences.emptyTitle')}
           />
         ) : (
@@ -75,6 +76,13 @@ export function AbsencesScreen({ navigation, route }: ScreenProps<'Absences'>): 
       floatingAction={canEdit && rows.length > 0 ? addAction : undefined}
       header={<StackHeader title={t('time.absences.title')} />}
       keyExtractor={({ absence }) => absence.id}
+      listFooter={
+        rows.length > 0 && (
+          <Typography centered color="muted" variant="caption">
+            {hint}
+          </Typography>
+        )
+      }
       refresh={refresh}
       renderItem={({ item: { absence, index, rowCount, title } }) => (
         <Column style={index === rowCount - 1 && styles.sectionEnd}>

@@ -10,6 +10,7 @@ import type { WorkerHours } from '@/domain/workerHours';
 
 import { Button, IconTile } from '@/components/atoms';
 import { CardList, ListRow, SectionHeading, TabHeader } from '@/components/molecules';
+import { WorkSessionRow } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { toLocalDate, toMonth } from '@/domain/calendar';
 import { useRefresh } from '@/hooks/sync/useRefresh';
@@ -19,7 +20,6 @@ import { useWorkerHours } from '@/hooks/time/useWorkerHours';
 import { formatDate, formatHours } from '@/i18n/format';
 import { describeAbsence } from '@/i18n/timeFormat';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
-import { WorkSessionRow } from '@/components/organisms';
 
 import { BalanceSection } from './BalanceSection';
 import { ClockInCard } from './ClockInCard';
