@@ -7,7 +7,8 @@ export const organisation: typeof en.organisation = {
   breakRuleHint: 'Bei mehr als 9 Stunden sind mindestens 45 Minuten fällig (§ 4 ArbZG).',
   changeStateMessage:
     'Alle Arbeitszeitkonten werden mit den Feiertagen dieses Bundeslands neu berechnet, auch für vergangene Monate.',
-  changeStateTitle: 'Zu {{state}} wechseln?',
+  changeTitle: 'Auf {{value}} ändern?',
+  changeBreakRuleMessage: 'Der Pausenstatus richtet sich für alle nach dieser Regel, auch an vergangenen Tagen. Die Arbeitszeit ändert sich nicht.',
   errors: {
     invalid_iban: 'Diese IBAN ist ungültig. Bitte prüf sie auf Tippfehler.',
     office_email_invalid: 'Gib eine E-Mail-Adresse wie name@example.org ein.',

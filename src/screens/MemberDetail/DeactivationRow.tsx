@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/domain/types';
+
+import { CommandRow } from '@/components/molecules';
+import { announceError, announceSuccess } from '@/components/organisms';
+import { getErrorCode } from '@/domain/errors';
+import { getMemberStatus, type MemberDetail } from '@/domain/team';
+import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
+import { useDeactivateMember, useLoadMemberVisits } from '@/hooks/team/useMember';
+import { formatInstant } from '@/i18n/format';
+
+type Props = { member: MemberDetail };
+
+export function DeactivationRow({ member }: Props): ReactNode {
+  const { t } = useTranslation();
+  const confirmAction = useConfirmedAction();
+  const visitRequest = useLoadMemberVisits(member.id);
+  const deactivation = useDeactivateMember(member.id);
+  const name = member.displayName;
+  const keyPrefix = getMemberStatus(member) === 'invited' ? 'team.withdrawal' : 'team.deactivation';
+
+  function confirmDeactivation(visits: Schemas['MemberVisit'][]): void {
+    const paragraphs: string[] = [t(`${keyPrefix}.message`, { name })];
+    if (visits.length > 0) {
+      paragraphs.push(
+        t('team.deactivation.undocumented', { count: visits.length }),
+        visits.map(({ caseName, start }) => `• ${caseName} – ${formatInstant(start)}`).join('\n'),
+      );
+    }
+    confirmAction(
+      { confirmLabel: t(`${keyPrefix}.action`), isDestructive: true, message: paragraphs.join('\n\n'), title: t(`${keyPrefix}.title`, { name }) },
+      async () => {
+        await deactivation.mutateAsync();
+        announceSuccess(t(`${keyPrefix}.done`, { name }));
+      },
+    );
+  }
+
+  return (
+    <CommandRow
+      icon={UserRoundX}
+      loading={visitRequest.isPending || deactivation.isPending}
+      onPress={() => visitRequest.mutate(undefined, { onError: (error) => announceError(getErrorCode(error)), onSuccess: confirmDeactivation })}
+      title={t(`${keyPrefix}.action`)}
+      tone="danger"
+    />
+  );
+}
