@@ -1,11 +1,7 @@
 import type * as en from '../en';
 
 export const team: typeof en.team = {
-absenceKinds: {
-other: "Abwesend",
-sick: "Krank",
-vacation: "Urlaub",
-},
+absence: '{{kind}} · {{range}}',
 code: {
 expiry: "Einmalig gültig bis {{instant}}",
 fileName: "Anmeldecode.png",

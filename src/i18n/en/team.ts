@@ -1,9 +1,5 @@
 export const team = {
-absenceKinds: {
-other: "Absent",
-sick: "Sick",
-vacation: "Vacation",
-},
+absence: '{{kind}} · {{range}}',
 code: {
 expiry: "Works once, until {{instant}}",
 fileName: "sign-in-code.png",

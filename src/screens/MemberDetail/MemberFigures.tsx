@@ -16,7 +16,7 @@ import { useTimeAccount } from '@/hooks/time/useTimeAccount';
 import { formatBalance, formatDate, formatHours } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
-import { describeAbsence } from '../Team/describeAbsence';
+import { describeAbsence } from '@/i18n/timeFormat';
 
 type Props = { member: MemberDetail };
 
@@ -38,7 +38,7 @@ export function MemberFigures({ member }: Props): ReactNode {
   const account = useTimeAccount(month, userId).data;
   const balanceMinutes = account?.accountBalanceMinutes ?? null;
   const balanceText = balanceMinutes === null ? t('team.member.noBalance') : t('team.member.balance', { hours: formatBalance(balanceMinutes) });
-  const absenceText = account?.nextAbsence ? describeAbsence(account.nextAbsence) : t('team.member.noAbsence');
+  const absenceText = account?.nextAbsence ? t('team.absence', describeAbsence(account.nextAbsence)) : t('team.member.noAbsence');
 
   return (
     <>

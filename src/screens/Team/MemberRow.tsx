@@ -9,7 +9,7 @@ import { Avatar, Column, Icon, Meter, Pill, Row, Touchable, Typography } from '@
 import { getMemberStatus, type TeamMember } from '@/domain/team';
 import { formatHours } from '@/i18n/format';
 
-import { describeAbsence } from './describeAbsence';
+import { describeAbsence } from '@/i18n/timeFormat';
 import { InvitePill } from './InvitePill';
 
 type Props = {
@@ -44,7 +44,7 @@ export function MemberRow({ isCurrentUser, maximumMinutes, member, onPress }: Pr
         <Row gap={6} wrap>
           {status === 'invited' && <InvitePill codeExpiresAt={member.codeExpiresAt} />}
           {member.absences.map((absence) => (
-            <Pill icon={CalendarOff} key={absence.id} label={describeAbsence(absence)} tone="primary" />
+            <Pill icon={CalendarOff} key={absence.id} label={t('team.absence', describeAbsence(absence))} tone="primary" />
           ))}
         </Row>
       )}

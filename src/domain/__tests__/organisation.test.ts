@@ -1,0 +1,28 @@
+import { formatIban, parsePosition, siteFormSchema, welfareOfficeFormSchema } from '../organisation';
+
+it.each(['51.5256, 7.4592', '51.5256,7.4592', '51,5256, 7,4592', ' (51.5256 7.4592) ', '51,5256° N, 7,4592° O'])('reads the coordinates "%s"', (text) => {
+  expect(parsePosition(text)).toEqual({ lat: 51.5256, lng: 7.4592 });
+});
+
+it.each(['', '51,5256', '91.0, 7.4', '51.5, 181.0', '51.5° S, 7.4° W', 'Lindenallee 12'])('refuses the coordinates "%s"', (position) => {
+  const { error } = siteFormSchema.safeParse({ name: 'Büro Nord', position, radiusM: '150' });
+
+  expect(error.issues).toMatchObject([{ message: 'position_invalid', path: ['position'] }]);
+});
+
+it.each(['', '9', '5001', '1.000', '1e2'])('refuses the radius "%s"', (text) => {
+  expect(siteFormSchema.shape.radiusM.safeParse(text).error.issues).toMatchObject([{ message: 'radius_invalid' }]);
+});
+
+it.each([
+  ['', true],
+  [' wjh@stadt-münster.example ', true],
+  ['wjh@stadt', false],
+  ['a@example.org; b@example.org', false],
+])('validates the office email "%s" as %s', (text, expectedSuccess) => {
+  expect(welfareOfficeFormSchema.shape.email.safeParse(text).success).toBe(expectedSuccess);
+});
+
+it('formats an IBAN in groups of four', () => {
+  expect(formatIban('DE89370400440532013000')).toBe('DE89 3704 0044 0532 0130 00');
+});
