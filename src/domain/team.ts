@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Schemas } from './types';
+import type { Member, Schemas } from './types';
 
 import { amountInputSchema, buildOptionalInputSchema, hoursInputSchema } from './numberInput';
 import { nameSchema } from './organisation';
@@ -53,6 +53,11 @@ export function getMemberStatus({ active, firstSignedInAt }: MemberDetail | Team
 /** Whether a manager or admin with callerRole may invite or change a member with memberRole. */
 export function canManageRole(callerRole: Role, memberRole: Role): boolean {
   return callerRole === 'admin' || memberRole !== 'admin';
+}
+
+export function findMemberByName(members: Member[], name: string): Member | undefined {
+  const normalizedName = name.trim().toLowerCase();
+  return members.find(({ displayName }) => displayName.toLowerCase() === normalizedName);
 }
 
 export function buildTeamRows({ members, pendingInvites }: Team): TeamRow[] {

@@ -34,6 +34,8 @@ weekly_hours_too_high: "Bitte höchstens 60 Stunden pro Woche.",
 workdays_required: "Wähle mindestens einen Arbeitstag.",
 },
 invite: {
+duplicate: '{{name}} hat schon ein Konto. Ist es dieselbe Person, erstell den Code dort, damit Fälle und Stunden zusammenbleiben.',
+openMember: 'Konto öffnen',
 action: "Einladen",
 expired: "Code abgelaufen",
 hint: "Du erhältst einen QR-Code zum Zeigen oder Senden. Er gilt einmalig und 7 Tage lang.",

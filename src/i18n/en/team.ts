@@ -32,6 +32,8 @@ weekly_hours_too_high: "At most 60 hours a week, please.",
 workdays_required: "Choose at least one workday.",
 },
 invite: {
+duplicate: '{{name}} already has an account. If this is the same person, create the code there, so that cases and hours stay together.',
+openMember: 'Open account',
 action: "Invite",
 expired: "Code expired",
 hint: "You get a QR code to show or send. It works once and is valid for 7 days.",

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/types';
 
 import { Column, Typography } from '@/components/atoms';
-import { FormTextField, SegmentedControl, StackHeader } from '@/components/molecules';
+import { FormTextField, Notice, SegmentedControl, StackHeader } from '@/components/molecules';
 import { MutationButton } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
-import { canManageRole, inviteFormSchema, ROLES } from '@/domain/team';
+import { canManageRole, findMemberByName, inviteFormSchema, ROLES } from '@/domain/team';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useCreateInvite } from '@/hooks/team/useTeam';
@@ -19,14 +19,15 @@ import { useDiscardGuard } from '@/navigation/useDiscardGuard';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
   const { t } = useTranslation();
-  const { user } = useWorkingSet();
+  const { members, user } = useWorkingSet();
   const isConnected = useIsConnected();
   const mutation = useCreateInvite();
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { displayName: '', role: 'worker', targetWeeklyMinutes: '' },
+    defaultValues: { displayName: '', role: 'worker' as const, targetWeeklyMinutes: '' },
     resolver: zodResolver(inviteFormSchema),
   });
   const { field: roleField } = useController({ control, name: 'role' });
+  const existingMember = findMemberByName(members, useWatch({ control, name: 'displayName' }));
   const markSaved = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((request) =>
@@ -45,6 +46,9 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
     >
       <Typography color="muted">{t('team.invite.hint')}</Typography>
       <FormTextField autoCapitalize="words" autoCorrect={false} control={control} label={t('team.name')} name="displayName" placeholder={t('team.namePlaceholder')} />
+      {existingMember && !mutation.isPending && !mutation.isSuccess && (
+        <Notice action={{ label: t('team.invite.openMember'), onPress: () => navigation.navigate('MemberDetail', { userId: existingMember.id }) }} message={t('team.invite.duplicate', { name: existingMember.displayName })} tone="warning" />
+      )}
       <Column gap={6}>
         <Typography aria-hidden color="muted" variant="caption">{t('team.role.label')}</Typography>
         <SegmentedControl

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Column, FieldError, Row, Typography } from '@/components/atoms';
 import { DateTimeField, FormTextField } from '@/components/molecules';
 import { announceSuccess, GuardedSheet, MutationButton } from '@/components/organisms';
-import { getCurrentDate } from '@/domain/calendar';
+import { getCurrentDate, toLocalDate } from '@/domain/calendar';
 import { firstTargetFormSchema, type MemberDetail, targetFormSchema } from '@/domain/team';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useSaveTarget } from '@/hooks/team/useMember';
@@ -23,9 +23,10 @@ export function TargetSheet({ member, onClose }: Props): ReactNode {
   const mutation = useSaveTarget(member.id);
   const latestTarget = member.targets.at(-1);
   const latestMinutes = latestTarget?.weeklyMinutes ?? null;
+  const firstSignInDate = member.firstSignedInAt ? toLocalDate(member.firstSignedInAt) : '';
   const { control, formState, handleSubmit } = useForm({
     defaultValues: {
-      validFrom: latestTarget?.validFrom ? getCurrentDate() : '',
+      validFrom: latestTarget?.validFrom ? getCurrentDate() : firstSignInDate,
       weeklyMinutes: latestMinutes === null ? '' : formatHourCount(latestMinutes),
       workdays: latestTarget?.workdays ?? DEFAULT_WORKDAYS,
     },

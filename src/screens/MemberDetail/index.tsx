@@ -49,7 +49,6 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
       <MemberHeading member={member} />
       {!isConnected && <Notice icon={CloudOff} message={t('team.offline')} />}
       <MemberFigures member={member} />
-      <TargetSection isEditable={isEditable} member={member} />
       <CardList>
         <CommandRow
           icon={Euro}
@@ -58,6 +57,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
           title={t('team.member.costRate')}
         />
       </CardList>
+      <TargetSection isEditable={isEditable} member={member} />
       {isEditable ? <AccessSection member={member} /> : <Notice message={t('team.member.adminsOnly')} />}
       {isEditing && <MemberSheet member={member} onClose={() => setIsEditing(false)} />}
     </ScrollScreen>

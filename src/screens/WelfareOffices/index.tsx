@@ -23,11 +23,6 @@ export function WelfareOfficesScreen(): ReactNode {
   const offices = query.data ?? [];
   const addAction = { label: t('organisation.offices.add'), onPress: () => setSheetProps({}) };
 
-  function describeOffice({ address, email }: WelfareOffice): string {
-    const addressLine = address?.replaceAll('\n', ', ') ?? t('organisation.offices.addressMissing');
-    return email ? `${addressLine}\n${email}` : addressLine;
-  }
-
   return (
     <>
       <ListScreen
@@ -59,7 +54,7 @@ export function WelfareOfficesScreen(): ReactNode {
                 )
               }
               onPress={() => setSheetProps({ office })}
-              subtitle={describeOffice(office)}
+              subtitle={office.address ?? t('organisation.offices.addressMissing')}
               title={office.name}
             />
           </CardSegment>

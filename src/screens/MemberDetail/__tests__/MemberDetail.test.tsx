@@ -42,6 +42,14 @@ it('adds a dated target with its workdays beside the earlier one', async () => {
   expect(screen.getByText('39:00 h a week')).toBeOnTheScreen();
 });
 
+it('proposes the day of the first sign-in for a first target', async () => {
+  const { user } = await renderMember({ fields: { firstSignedInAt: '2026-08-31T22:30:00Z' } });
+
+  await pressButton(user, /^Set target hours/);
+
+  expect(screen.getByLabelText('Valid from: 1 Sep 2026')).toBeOnTheScreen();
+});
+
 it('removes a target after a confirmation', async () => {
   const { user } = await renderMember({ fields: { targets: [FULL_TIME_TARGET] } });
 

@@ -89,6 +89,15 @@ it('keeps the input of an invite that did not reach the server', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ayşe Yıldız');
 });
 
+it('points to the account that an invite with a lost response created', async () => {
+  const { api, user } = await renderTeam();
+  api.failNextRequest('POST /invites', 'lostResponse');
+
+  await submitInvite(user);
+
+  expect(await screen.findByText(/Ayşe Yıldız already has an account/)).toBeOnTheScreen();
+});
+
 it('says offline that inviting needs a connection', async () => {
   const { phone, user } = await renderTeam();
   await pressButton(user, 'Invite');

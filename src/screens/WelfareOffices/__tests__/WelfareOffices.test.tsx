@@ -28,7 +28,7 @@ it('completes the missing address of an office', async () => {
   await fillFields(user, { Address: 'Am Stadthaus 4\n44145 Dortmund' });
   await pressButton(user, 'Save');
 
-  expect(screen.getByText('Am Stadthaus 4, 44145 Dortmund')).toBeOnTheScreen();
+  expect(screen.getByText('Am Stadthaus 4 44145 Dortmund')).toBeOnTheScreen();
 });
 
 it('keeps typed input when discarding it is cancelled', async () => {
