@@ -8,7 +8,10 @@ import { createOrganisation } from './support/provider';
 
 /** Presses the share button and returns the content of the QR code in the shared image. */
 async function decodeSharedQrCode(phone: Phone, buttonName: string) {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.pressButton(buttonName)]);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.pressButton(buttonName),
+  ]);
   const pngBytes = [...(await readFile(await download.path()))];
   const { height, pixelsJson, width } = await phone.page.evaluate(async (bytes) => {
     const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
@@ -20,7 +23,10 @@ async function decodeSharedQrCode(phone: Phone, buttonName: string) {
   return decodeQR({ data: new Uint8Array(JSON.parse(pixelsJson)), height, width });
 }
 
-test('an invited worker signs in on a second phone with the shared QR code', async ({ phone, phoneFactory }) => {
+test('an invited worker signs in on a second phone with the shared QR code', async ({
+  phone,
+  phoneFactory,
+}) => {
   await phone.signIn({ code: await createOrganisation() });
   await phone.openTab('Team');
   await phone.pressButton('Invite first member');
@@ -38,7 +44,10 @@ test('an invited worker signs in on a second phone with the shared QR code', asy
   await expect(workerPhone.getText('Care worker')).toBeVisible();
 });
 
-test('the QR code of a new site, shared in the dark theme, holds its token', async ({ phone, provider }) => {
+test('the QR code of a new site, shared in the dark theme, holds its token', async ({
+  phone,
+  provider,
+}) => {
   await phone.page.emulateMedia({ colorScheme: 'dark' });
   await phone.signIn(provider.manager);
   await phone.openTab('Team');
@@ -50,5 +59,7 @@ test('the QR code of a new site, shared in the dark theme, holds its token', asy
 
   const qrToken = await decodeSharedQrCode(phone, 'Share for printing');
 
-  expect(await provider.admin.callApi('GET /sites')).toMatchObject({ items: [{ name: 'Büro Nord', qrToken, radiusM: 150 }] });
+  expect(await provider.admin.callApi('GET /sites')).toMatchObject({
+    items: [{ name: 'Büro Nord', qrToken, radiusM: 150 }],
+  });
 });

@@ -21,7 +21,10 @@ export const ROLES = ['worker', 'manager', 'admin'] as const;
 const MAX_WEEKLY_MINUTES = 60 * 60;
 const MAX_COST_RATE_CENTS = 100_000;
 
-const weeklyHoursSchema = hoursInputSchema.refine((minutes) => minutes <= MAX_WEEKLY_MINUTES, 'weekly_hours_too_high');
+const weeklyHoursSchema = hoursInputSchema.refine(
+  (minutes) => minutes <= MAX_WEEKLY_MINUTES,
+  'weekly_hours_too_high',
+);
 
 export const inviteFormSchema = z.object({
   displayName: nameSchema,
@@ -31,7 +34,9 @@ export const inviteFormSchema = z.object({
 
 export const memberFormSchema = z.object({
   displayName: nameSchema,
-  hourlyRateCents: buildOptionalInputSchema(amountInputSchema.refine((cents) => cents <= MAX_COST_RATE_CENTS, 'cost_rate_too_high')),
+  hourlyRateCents: buildOptionalInputSchema(
+    amountInputSchema.refine((cents) => cents <= MAX_COST_RATE_CENTS, 'cost_rate_too_high'),
+  ),
 });
 
 /** An empty validFrom means the first sign-in. Empty weeklyMinutes end the previous target. */
@@ -41,9 +46,15 @@ export const targetFormSchema = z.object({
   workdays: z.array(z.number()).min(1, 'workdays_required'),
 });
 
-export const firstTargetFormSchema = targetFormSchema.refine(({ weeklyMinutes }) => weeklyMinutes !== null, { error: 'required', path: ['weeklyMinutes'] });
+export const firstTargetFormSchema = targetFormSchema.refine(
+  ({ weeklyMinutes }) => weeklyMinutes !== null,
+  { error: 'required', path: ['weeklyMinutes'] },
+);
 
-export function getMemberStatus({ active, firstSignedInAt }: MemberDetail | TeamMember): MemberStatus {
+export function getMemberStatus({
+  active,
+  firstSignedInAt,
+}: MemberDetail | TeamMember): MemberStatus {
   if (!active) {
     return 'deactivated';
   }

@@ -19,7 +19,10 @@ function buildSignInCode(userId: string) {
   return { code: SIGN_IN_CODE, expiresAt: '2027-01-21T12:12:00Z', userId };
 }
 
-function buildTeamRoutes({ database }: FakeApi, { memberFields = {} }: ManagementData): Record<string, RouteHandler> {
+function buildTeamRoutes(
+  { database }: FakeApi,
+  { memberFields = {} }: ManagementData,
+): Record<string, RouteHandler> {
   const fieldsById = { ...memberFields };
 
   function getMember(userId: string) {
@@ -42,13 +45,21 @@ function buildTeamRoutes({ database }: FakeApi, { memberFields = {} }: Managemen
 
   return {
     'DELETE /members/{id}/targets/{targetId}': ({ pathIds: [userId, targetId] }) =>
-      updateMember(userId, { targets: getMember(userId).targets.filter(({ id }) => id !== targetId) }),
+      updateMember(userId, {
+        targets: getMember(userId).targets.filter(({ id }) => id !== targetId),
+      }),
     'GET /members/{id}': ({ pathIds }) => getMember(pathIds[0]),
-    'GET /members/{id}/time-account': () => ({ accountBalanceMinutes: 165, nextAbsence: null, workedMinutes: 3000 }),
+    'GET /members/{id}/time-account': () => ({
+      accountBalanceMinutes: 165,
+      nextAbsence: null,
+      workedMinutes: 3000,
+    }),
     'GET /members/{id}/undocumented-visits': () => ({ items: [] }),
     'GET /team'() {
       const members = [...database.members.keys()].map((userId) => getMember(userId));
-      const pendingInvites = members.filter(({ active, firstSignedInAt }) => active && !firstSignedInAt);
+      const pendingInvites = members.filter(
+        ({ active, firstSignedInAt }) => active && !firstSignedInAt,
+      );
       return {
         members: members.filter((member) => !pendingInvites.includes(member)),
         pendingInvites,
@@ -63,7 +74,10 @@ function buildTeamRoutes({ database }: FakeApi, { memberFields = {} }: Managemen
       updateMember(id, {
         codeExpiresAt: signInCode.expiresAt,
         firstSignedInAt: null,
-        targets: weeklyMinutes === null ? [] : [{ id: 'target', validFrom: null, weeklyMinutes, workdays: [1, 2, 3, 4, 5] }],
+        targets:
+          weeklyMinutes === null
+            ? []
+            : [{ id: 'target', validFrom: null, weeklyMinutes, workdays: [1, 2, 3, 4, 5] }],
       });
       return signInCode;
     },
@@ -71,7 +85,9 @@ function buildTeamRoutes({ database }: FakeApi, { memberFields = {} }: Managemen
     'POST /members/{id}/reactivate': ({ pathIds }) => updateMember(pathIds[0], { active: true }),
     'POST /members/{id}/sign-in-code': ({ pathIds }) => buildSignInCode(pathIds[0]),
     'POST /members/{id}/targets': ({ body, pathIds: [userId] }) =>
-      updateMember(userId, { targets: [...getMember(userId).targets, { ...body, id: 'new-target' }] }),
+      updateMember(userId, {
+        targets: [...getMember(userId).targets, { ...body, id: 'new-target' }],
+      }),
     'PUT /members/{id}/role': ({ body, pathIds: [userId] }) => ({
       member: updateMember(userId, body),
       signInCode: body.role === 'admin' ? buildSignInCode(userId) : null,
@@ -80,9 +96,15 @@ function buildTeamRoutes({ database }: FakeApi, { memberFields = {} }: Managemen
 }
 
 /** List, create, update and delete routes for the records under path. */
-function buildCollectionRoutes(path: string, recordsById: Map<string, object>, generatedFields = {}): Record<string, RouteHandler> {
+function buildCollectionRoutes(
+  path: string,
+  recordsById: Map<string, object>,
+  generatedFields = {},
+): Record<string, RouteHandler> {
   function saveRecord(id: string, fields: object) {
-    return recordsById.set(id, { ...generatedFields, ...recordsById.get(id), ...fields, id }).get(id);
+    return recordsById
+      .set(id, { ...generatedFields, ...recordsById.get(id), ...fields, id })
+      .get(id);
   }
 
   return {
@@ -93,7 +115,10 @@ function buildCollectionRoutes(path: string, recordsById: Map<string, object>, g
   };
 }
 
-function buildOrganisationRoutes({ offices = [], sites = [] }: ManagementData): Record<string, RouteHandler> {
+function buildOrganisationRoutes({
+  offices = [],
+  sites = [],
+}: ManagementData): Record<string, RouteHandler> {
   const sitesById = new Map(sites.map((site) => [site.id, { ...site }]));
   const organisation = {
     ...ORGANISATION,
@@ -106,15 +131,22 @@ function buildOrganisationRoutes({ offices = [], sites = [] }: ManagementData): 
   };
   return {
     ...buildCollectionRoutes('/sites', sitesById, { qrToken: 'first-token' }),
-    ...buildCollectionRoutes('/welfare-offices', new Map(offices.map((office) => [office.id, office]))),
+    ...buildCollectionRoutes(
+      '/welfare-offices',
+      new Map(offices.map((office) => [office.id, office])),
+    ),
     'GET /organisation': () => organisation,
     'PATCH /organisation': ({ body }) => Object.assign(organisation, body),
-    'POST /sites/{id}/token': ({ pathIds }) => Object.assign(sitesById.get(pathIds[0]), { qrToken: 'second-token' }),
+    'POST /sites/{id}/token': ({ pathIds }) =>
+      Object.assign(sitesById.get(pathIds[0]), { qrToken: 'second-token' }),
   };
 }
 
 export function addManagementRoutes(api: FakeApi, data: ManagementData = {}) {
-  for (const [route, handler] of Object.entries({ ...buildTeamRoutes(api, data), ...buildOrganisationRoutes(data) })) {
+  for (const [route, handler] of Object.entries({
+    ...buildTeamRoutes(api, data),
+    ...buildOrganisationRoutes(data),
+  })) {
     api.setRoute(route, handler);
   }
 }

@@ -3,6 +3,7 @@ export * from './AmountRow';
 export * from './BalanceText';
 export * from './CardList';
 export * from './CardSegment';
+export * from './CommandRow';
 export * from './DateTimeField';
 export * from './DisclosureRow';
 export * from './DurationStepper';

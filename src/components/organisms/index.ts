@@ -12,6 +12,7 @@ export * from './OptionSheet';
 export * from './OverlayHost';
 export * from './PagingFooter';
 export * from './PositionList';
+export * from './QrCodeCard';
 export * from './QueryFallback';
 export * from './SelectField';
 export * from './Toasts';

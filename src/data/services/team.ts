@@ -8,7 +8,10 @@ export async function fetchTeam(api: ApiClient, month: string): Promise<Team> {
   return data;
 }
 
-export async function createInvite(api: ApiClient, request: Schemas['InviteRequest']): Promise<SignInCode> {
+export async function createInvite(
+  api: ApiClient,
+  request: Schemas['InviteRequest'],
+): Promise<SignInCode> {
   const { data } = await api.post<SignInCode>('/invites', request);
   return data;
 }
@@ -18,17 +21,30 @@ export async function fetchMember(api: ApiClient, userId: string): Promise<Membe
   return data;
 }
 
-export async function fetchMemberVisits(api: ApiClient, userId: string): Promise<Schemas['MemberVisit'][]> {
-  const { data } = await api.get<Schemas['MemberVisitList']>(`/members/${userId}/undocumented-visits`);
+export async function fetchMemberVisits(
+  api: ApiClient,
+  userId: string,
+): Promise<Schemas['MemberVisit'][]> {
+  const { data } = await api.get<Schemas['MemberVisitList']>(
+    `/members/${userId}/undocumented-visits`,
+  );
   return data.items;
 }
 
-export async function updateMember(api: ApiClient, userId: string, patch: Schemas['MemberPatch']): Promise<MemberDetail> {
+export async function updateMember(
+  api: ApiClient,
+  userId: string,
+  patch: Schemas['MemberPatch'],
+): Promise<MemberDetail> {
   const { data } = await api.patch<MemberDetail>(`/members/${userId}`, patch);
   return data;
 }
 
-export async function changeRole(api: ApiClient, userId: string, role: Role): Promise<Schemas['RoleResponse']> {
+export async function changeRole(
+  api: ApiClient,
+  userId: string,
+  role: Role,
+): Promise<Schemas['RoleResponse']> {
   const { data } = await api.put<Schemas['RoleResponse']>(`/members/${userId}/role`, { role });
   return data;
 }
@@ -47,11 +63,19 @@ export async function reactivateMember(api: ApiClient, userId: string): Promise<
   await api.post(`/members/${userId}/reactivate`);
 }
 
-export async function saveTarget(api: ApiClient, userId: string, request: Schemas['TargetRequest']): Promise<MemberDetail> {
+export async function saveTarget(
+  api: ApiClient,
+  userId: string,
+  request: Schemas['TargetRequest'],
+): Promise<MemberDetail> {
   const { data } = await api.post<MemberDetail>(`/members/${userId}/targets`, request);
   return data;
 }
 
-export async function deleteTarget(api: ApiClient, userId: string, targetId: string): Promise<void> {
+export async function deleteTarget(
+  api: ApiClient,
+  userId: string,
+  targetId: string,
+): Promise<void> {
   await api.delete(`/members/${userId}/targets/${targetId}`);
 }

@@ -18,5 +18,7 @@ it.each([
 });
 
 it('refuses a cost rate above the limit of the server', () => {
-  expect(memberFormSchema.shape.hourlyRateCents.safeParse('1000,01').error.issues).toMatchObject([{ message: 'cost_rate_too_high' }]);
+  expect(memberFormSchema.shape.hourlyRateCents.safeParse('1000,01').error.issues).toMatchObject([
+    { message: 'cost_rate_too_high' },
+  ]);
 });

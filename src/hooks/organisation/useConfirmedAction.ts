@@ -3,7 +3,10 @@ import { type ConfirmOptions, useConfirm } from '@/context/overlay';
 import { getErrorCode } from '@/domain/errors';
 
 /** Returns a function that runs action if the user confirms, and announces its failure. */
-export function useConfirmedAction(): (options: ConfirmOptions, action: () => Promise<void>) => void {
+export function useConfirmedAction(): (
+  options: ConfirmOptions,
+  action: () => Promise<void>,
+) => void {
   const confirm = useConfirm();
   return (options, action) => {
     confirm(options)

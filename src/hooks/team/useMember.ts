@@ -1,12 +1,30 @@
-import { type QueryClient, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { MemberDetail, Role, SignInCode } from '@/domain/team';
 import type { Schemas } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
-import { changeRole, deactivateMember, deleteTarget, fetchMember, fetchMemberVisits, reactivateMember, replaceSignInCode, saveTarget, updateMember } from '@/data/services/team';
+import {
+  changeRole,
+  deactivateMember,
+  deleteTarget,
+  fetchMember,
+  fetchMemberVisits,
+  reactivateMember,
+  replaceSignInCode,
+  saveTarget,
+  updateMember,
+} from '@/data/services/team';
 
-import { type ManagementMutation, useManagementMutation } from '../organisation/useManagementMutation';
+import {
+  type ManagementMutation,
+  useManagementMutation,
+} from '../organisation/useManagementMutation';
 import { useUserSession } from '../session/useSession';
 
 function cacheMember(queryClient: QueryClient, member: MemberDetail): void {
@@ -15,10 +33,15 @@ function cacheMember(queryClient: QueryClient, member: MemberDetail): void {
 
 export function useMember(userId: string): UseQueryResult<MemberDetail> {
   const { api } = useUserSession();
-  return useQuery({ queryFn: () => fetchMember(api, userId), queryKey: queryKeys.team('members', userId) });
+  return useQuery({
+    queryFn: () => fetchMember(api, userId),
+    queryKey: queryKeys.team('members', userId),
+  });
 }
 
-export function useUpdateMember(userId: string): ManagementMutation<MemberDetail, Schemas['MemberPatch']> {
+export function useUpdateMember(
+  userId: string,
+): ManagementMutation<MemberDetail, Schemas['MemberPatch']> {
   return useManagementMutation((api, patch) => updateMember(api, userId, patch), cacheMember);
 }
 
@@ -51,7 +74,9 @@ export function useReactivateMember(userId: string): ManagementMutation<SignInCo
   });
 }
 
-export function useSaveTarget(userId: string): ManagementMutation<MemberDetail, Schemas['TargetRequest']> {
+export function useSaveTarget(
+  userId: string,
+): ManagementMutation<MemberDetail, Schemas['TargetRequest']> {
   return useManagementMutation((api, request) => saveTarget(api, userId, request), cacheMember);
 }
 

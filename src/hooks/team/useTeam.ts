@@ -6,12 +6,18 @@ import type { Schemas } from '@/domain/types';
 import { queryKeys } from '@/data/queryKeys';
 import { createInvite, fetchTeam } from '@/data/services/team';
 
-import { type ManagementMutation, useManagementMutation } from '../organisation/useManagementMutation';
+import {
+  type ManagementMutation,
+  useManagementMutation,
+} from '../organisation/useManagementMutation';
 import { useUserSession } from '../session/useSession';
 
 export function useTeam(month: string): UseQueryResult<Team> {
   const { api } = useUserSession();
-  return useQuery({ queryFn: () => fetchTeam(api, month), queryKey: queryKeys.team('months', month) });
+  return useQuery({
+    queryFn: () => fetchTeam(api, month),
+    queryKey: queryKeys.team('months', month),
+  });
 }
 
 export function useCreateInvite(): ManagementMutation<SignInCode, Schemas['InviteRequest']> {

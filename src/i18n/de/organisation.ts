@@ -5,10 +5,11 @@ export const organisation: typeof en.organisation = {
   addressPlaceholder: 'Straße und Hausnummer\nPLZ und Ort',
   breakRule: 'Pause nach 6 Stunden',
   breakRuleHint: 'Bei mehr als 9 Stunden sind mindestens 45 Minuten fällig (§ 4 ArbZG).',
+  changeBreakRuleMessage:
+    'Der Pausenstatus richtet sich für alle nach dieser Regel, auch an vergangenen Tagen. Die Arbeitszeit ändert sich nicht.',
   changeStateMessage:
     'Alle Arbeitszeitkonten werden mit den Feiertagen dieses Bundeslands neu berechnet, auch für vergangene Monate.',
   changeTitle: 'Auf {{value}} ändern?',
-  changeBreakRuleMessage: 'Der Pausenstatus richtet sich für alle nach dieser Regel, auch an vergangenen Tagen. Die Arbeitszeit ändert sich nicht.',
   errors: {
     invalid_iban: 'Diese IBAN ist ungültig. Bitte prüf sie auf Tippfehler.',
     office_email_invalid: 'Gib eine E-Mail-Adresse wie name@example.org ein.',

@@ -9,5 +9,6 @@ export * from './invoices';
 export * from './organisation';
 export * from './serviceRecords';
 export * from './sync';
+export * from './team';
 export * from './time';
 export * from './today';

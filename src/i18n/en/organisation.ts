@@ -3,10 +3,11 @@ export const organisation = {
   addressPlaceholder: 'Street and number\nPostcode and town',
   breakRule: 'Break after 6 hours',
   breakRuleHint: 'Beyond 9 hours, at least 45 minutes are due (§ 4 ArbZG).',
+  changeBreakRuleMessage:
+    'Everyone’s break status follows this rule, for past days too. Worked time does not change.',
   changeStateMessage:
     'All time accounts are recalculated with this state’s public holidays, for past months too.',
   changeTitle: 'Change to {{value}}?',
-  changeBreakRuleMessage: 'Everyone’s break status follows this rule, for past days too. Worked time does not change.',
   errors: {
     invalid_iban: 'This IBAN is not valid. Please check it for typos.',
     office_email_invalid: 'Enter one email address, such as name@example.org.',

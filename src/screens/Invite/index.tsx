@@ -41,25 +41,61 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
 
   return (
     <ScrollScreen
-      footer={<MutationButton icon={QrCode} isConnected={isConnected} label={t('team.invite.submit')} mutation={mutation} onPress={() => void submitForm()} />}
+      footer={
+        <MutationButton
+          icon={QrCode}
+          isConnected={isConnected}
+          label={t('team.invite.submit')}
+          mutation={mutation}
+          onPress={() => void submitForm()}
+        />
+      }
       header={<StackHeader title={t('team.invite.title')} />}
     >
       <Typography color="muted">{t('team.invite.hint')}</Typography>
-      <FormTextField autoCapitalize="words" autoCorrect={false} control={control} label={t('team.name')} name="displayName" placeholder={t('team.namePlaceholder')} />
+      <FormTextField
+        autoCapitalize="words"
+        autoCorrect={false}
+        control={control}
+        label={t('team.name')}
+        name="displayName"
+        placeholder={t('team.namePlaceholder')}
+      />
       {existingMember && !mutation.isPending && !mutation.isSuccess && (
-        <Notice action={{ label: t('team.invite.openMember'), onPress: () => navigation.navigate('MemberDetail', { userId: existingMember.id }) }} message={t('team.invite.duplicate', { name: existingMember.displayName })} tone="warning" />
+        <Notice
+          action={{
+            label: t('team.invite.openMember'),
+            onPress: () => navigation.navigate('MemberDetail', { userId: existingMember.id }),
+          }}
+          message={t('team.invite.duplicate', { name: existingMember.displayName })}
+          tone="warning"
+        />
       )}
       <Column gap={6}>
-        <Typography aria-hidden color="muted" variant="caption">{t('team.role.label')}</Typography>
+        <Typography aria-hidden color="muted" variant="caption">
+          {t('team.role.label')}
+        </Typography>
         <SegmentedControl
           label={t('team.role.label')}
           onChange={roleField.onChange}
-          options={ROLES.filter((role) => canManageRole(user.role, role)).map((role) => ({ label: t(`common.roles.${role}`), value: role }))}
+          options={ROLES.filter((role) => canManageRole(user.role, role)).map((role) => ({
+            label: t(`common.roles.${role}`),
+            value: role,
+          }))}
           value={roleField.value}
         />
-        <Typography color="muted" variant="caption">{t(`team.role.hints.${roleField.value}`)}</Typography>
+        <Typography color="muted" variant="caption">
+          {t(`team.role.hints.${roleField.value}`)}
+        </Typography>
       </Column>
-      <FormTextField control={control} hint={t('team.invite.targetHint')} keyboardType="numbers-and-punctuation" label={t('team.targets.weeklyHours')} name="targetWeeklyMinutes" placeholder={t('team.targets.weeklyHoursPlaceholder')} />
+      <FormTextField
+        control={control}
+        hint={t('team.invite.targetHint')}
+        keyboardType="numbers-and-punctuation"
+        label={t('team.targets.weeklyHours')}
+        name="targetWeeklyMinutes"
+        placeholder={t('team.targets.weeklyHoursPlaceholder')}
+      />
     </ScrollScreen>
   );
 }

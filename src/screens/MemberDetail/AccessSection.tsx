@@ -34,19 +34,29 @@ export function AccessSection({ member }: Props): ReactNode {
     if (isCurrentUser) {
       return t('team.code.replaceOwnMessage');
     }
-    return getMemberStatus(member) === 'invited' ? t('team.code.replaceInviteMessage') : t('team.code.replaceMessage', { name });
+    return getMemberStatus(member) === 'invited'
+      ? t('team.code.replaceInviteMessage')
+      : t('team.code.replaceMessage', { name });
   }
 
   function confirmCodeReplacement(): void {
     confirmAction(
-      { confirmLabel: t('team.code.replaceConfirm'), message: describeCodeReplacement(), title: t('team.code.replaceTitle') },
+      {
+        confirmLabel: t('team.code.replaceConfirm'),
+        message: describeCodeReplacement(),
+        title: t('team.code.replaceTitle'),
+      },
       async () => showCode(await codeReplacement.mutateAsync()),
     );
   }
 
   function confirmReactivation(): void {
     confirmAction(
-      { confirmLabel: t('team.reactivation.action'), message: t('team.reactivation.message', { name }), title: t('team.reactivation.title', { name }) },
+      {
+        confirmLabel: t('team.reactivation.action'),
+        message: t('team.reactivation.message', { name }),
+        title: t('team.reactivation.title', { name }),
+      },
       async () => showCode(await reactivation.mutateAsync()),
     );
   }
@@ -56,13 +66,28 @@ export function AccessSection({ member }: Props): ReactNode {
       <SectionHeading title={t('team.member.access')} />
       {member.active ? (
         <CardList>
-          {user.role === 'admin' && <RoleRow isCurrentUser={isCurrentUser} member={member} onCodeIssued={showCode} />}
-          <CommandRow icon={QrCode} loading={codeReplacement.isPending} onPress={confirmCodeReplacement} subtitle={t('team.code.replaceHint')} title={t('team.code.replace')} />
+          {user.role === 'admin' && (
+            <RoleRow isCurrentUser={isCurrentUser} member={member} onCodeIssued={showCode} />
+          )}
+          <CommandRow
+            icon={QrCode}
+            loading={codeReplacement.isPending}
+            onPress={confirmCodeReplacement}
+            subtitle={t('team.code.replaceHint')}
+            title={t('team.code.replace')}
+          />
           {!isCurrentUser && <DeactivationRow member={member} />}
         </CardList>
       ) : (
         <CardList>
-          <CommandRow icon={UserRoundCheck} loading={reactivation.isPending} onPress={confirmReactivation} subtitle={t('team.reactivation.hint')} title={t('team.reactivation.action')} tone="success" />
+          <CommandRow
+            icon={UserRoundCheck}
+            loading={reactivation.isPending}
+            onPress={confirmReactivation}
+            subtitle={t('team.reactivation.hint')}
+            title={t('team.reactivation.action')}
+            tone="success"
+          />
         </CardList>
       )}
     </>

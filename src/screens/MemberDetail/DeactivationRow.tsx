@@ -32,7 +32,12 @@ export function DeactivationRow({ member }: Props): ReactNode {
       );
     }
     confirmAction(
-      { confirmLabel: t(`${keyPrefix}.action`), isDestructive: true, message: paragraphs.join('\n\n'), title: t(`${keyPrefix}.title`, { name }) },
+      {
+        confirmLabel: t(`${keyPrefix}.action`),
+        isDestructive: true,
+        message: paragraphs.join('\n\n'),
+        title: t(`${keyPrefix}.title`, { name }),
+      },
       async () => {
         await deactivation.mutateAsync();
         announceSuccess(t(`${keyPrefix}.done`, { name }));
@@ -44,7 +49,12 @@ export function DeactivationRow({ member }: Props): ReactNode {
     <CommandRow
       icon={UserRoundX}
       loading={visitRequest.isPending || deactivation.isPending}
-      onPress={() => visitRequest.mutate(undefined, { onError: (error) => announceError(getErrorCode(error)), onSuccess: confirmDeactivation })}
+      onPress={() =>
+        visitRequest.mutate(undefined, {
+          onError: (error) => announceError(getErrorCode(error)),
+          onSuccess: confirmDeactivation,
+        })
+      }
       title={t(`${keyPrefix}.action`)}
       tone="danger"
     />

@@ -14,17 +14,26 @@ import { getCurrentDate, toMonth } from '@/domain/calendar';
 import { useTeam } from '@/hooks/team/useTeam';
 import { useTimeAccount } from '@/hooks/time/useTimeAccount';
 import { formatBalance, formatDate, formatHours } from '@/i18n/format';
-import { useStackNavigation } from '@/navigation/useStackNavigation';
-
 import { describeAbsence } from '@/i18n/timeFormat';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 type Props = { member: MemberDetail };
 
-function HoursFigure({ label, minutes }: { label: string; minutes: number | undefined }): ReactNode {
+function HoursFigure({
+  label,
+  minutes,
+}: {
+  label: string;
+  minutes: number | undefined;
+}): ReactNode {
   return (
     <Column accessible gap={0} style={styles.figure}>
-      <Typography color="heroCaption" variant="caption">{label}</Typography>
-      <Typography color="onHero" tabular variant="heading">{minutes === undefined ? '–' : formatHours(minutes)}</Typography>
+      <Typography color="heroCaption" variant="caption">
+        {label}
+      </Typography>
+      <Typography color="onHero" tabular variant="heading">
+        {minutes === undefined ? '–' : formatHours(minutes)}
+      </Typography>
     </Column>
   );
 }
@@ -37,22 +46,46 @@ export function MemberFigures({ member }: Props): ReactNode {
   const team = useTeam(month).data;
   const account = useTimeAccount(month, userId).data;
   const balanceMinutes = account?.accountBalanceMinutes ?? null;
-  const balanceText = balanceMinutes === null ? t('team.member.noBalance') : t('team.member.balance', { hours: formatBalance(balanceMinutes) });
-  const absenceText = account?.nextAbsence ? t('team.absence', describeAbsence(account.nextAbsence)) : t('team.member.noAbsence');
+  const balanceText =
+    balanceMinutes === null
+      ? t('team.member.noBalance')
+      : t('team.member.balance', { hours: formatBalance(balanceMinutes) });
+  const absenceText = account?.nextAbsence
+    ? t('team.absence', describeAbsence(account.nextAbsence))
+    : t('team.member.noAbsence');
 
   return (
     <>
       <Card background="hero">
-        <Typography color="onHero" variant="strong">{formatDate(month, 'monthYear')}</Typography>
+        <Typography color="onHero" variant="strong">
+          {formatDate(month, 'monthYear')}
+        </Typography>
         <Row wrap>
-          <HoursFigure label={t('team.documented')} minutes={team?.members.find(({ id }) => id === userId)?.minutes} />
+          <HoursFigure
+            label={t('team.documented')}
+            minutes={team?.members.find(({ id }) => id === userId)?.minutes}
+          />
           <HoursFigure label={t('team.member.worked')} minutes={account?.workedMinutes} />
         </Row>
       </Card>
       <CardList>
-        <CommandRow icon={ChartBar} onPress={() => navigation.navigate('MyHours', { userId })} title={t('team.member.caseHours')} />
-        <CommandRow icon={Clock} onPress={() => navigation.navigate('TimeAccount', { userId })} subtitle={account && balanceText} title={t('team.member.timeAccount')} />
-        <CommandRow icon={TreePalm} onPress={() => navigation.navigate('Absences', { userId })} subtitle={account && absenceText} title={t('team.member.absences')} />
+        <CommandRow
+          icon={ChartBar}
+          onPress={() => navigation.navigate('MyHours', { userId })}
+          title={t('team.member.caseHours')}
+        />
+        <CommandRow
+          icon={Clock}
+          onPress={() => navigation.navigate('TimeAccount', { userId })}
+          subtitle={account && balanceText}
+          title={t('team.member.timeAccount')}
+        />
+        <CommandRow
+          icon={TreePalm}
+          onPress={() => navigation.navigate('Absences', { userId })}
+          subtitle={account && absenceText}
+          title={t('team.member.absences')}
+        />
       </CardList>
     </>
   );

@@ -17,11 +17,15 @@ export function MemberHeading({ member }: Props): ReactNode {
     <Row gap={16}>
       <Avatar large name={member.displayName} />
       <Column gap={6} grow>
-        <Typography role="heading" variant="heading">{member.displayName}</Typography>
+        <Typography role="heading" variant="heading">
+          {member.displayName}
+        </Typography>
         <Row gap={6} wrap>
           <Pill label={t(`common.roles.${member.role}`)} tone="primary" />
           {status === 'invited' && <InvitePill codeExpiresAt={member.codeExpiresAt} />}
-          {status === 'deactivated' && <Pill icon={UserRoundX} label={t('team.sections.deactivated')} tone="danger" />}
+          {status === 'deactivated' && (
+            <Pill icon={UserRoundX} label={t('team.sections.deactivated')} tone="danger" />
+          )}
         </Row>
       </Column>
     </Row>

@@ -18,7 +18,10 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
   const isConnected = useIsConnected();
   const mutation = useUpdateMember(member.id);
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { displayName: member.displayName, hourlyRateCents: member.hourlyRateCents === null ? '' : formatMoney(member.hourlyRateCents) },
+    defaultValues: {
+      displayName: member.displayName,
+      hourlyRateCents: member.hourlyRateCents === null ? '' : formatMoney(member.hourlyRateCents),
+    },
     resolver: zodResolver(memberFormSchema),
   });
 
@@ -32,10 +35,31 @@ export function MemberSheet({ member, onClose }: Props): ReactNode {
   );
 
   return (
-    <GuardedSheet hasUnsavedInput={formState.isDirty} onClose={onClose} title={t('team.member.edit')}>
-      <FormTextField autoCapitalize="words" autoCorrect={false} control={control} label={t('team.name')} name="displayName" />
-      <FormTextField control={control} hint={t('team.member.costRateHint')} inputMode="decimal" label={t('team.member.costRateField')} name="hourlyRateCents" />
-      <MutationButton isConnected={isConnected} label={t('common.save')} mutation={mutation} onPress={() => void submitForm()} />
+    <GuardedSheet
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+      title={t('team.member.edit')}
+    >
+      <FormTextField
+        autoCapitalize="words"
+        autoCorrect={false}
+        control={control}
+        label={t('team.name')}
+        name="displayName"
+      />
+      <FormTextField
+        control={control}
+        hint={t('team.member.costRateHint')}
+        inputMode="decimal"
+        label={t('team.member.costRateField')}
+        name="hourlyRateCents"
+      />
+      <MutationButton
+        isConnected={isConnected}
+        label={t('common.save')}
+        mutation={mutation}
+        onPress={() => void submitForm()}
+      />
     </GuardedSheet>
   );
 }

@@ -9,7 +9,11 @@ import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useChangeRole } from '@/hooks/team/useMember';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
-type Props = { isCurrentUser: boolean; member: MemberDetail; onCodeIssued: (signInCode: SignInCode) => void };
+type Props = {
+  isCurrentUser: boolean;
+  member: MemberDetail;
+  onCodeIssued: (signInCode: SignInCode) => void;
+};
 
 export function RoleRow({ isCurrentUser, member, onCodeIssued }: Props): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +43,12 @@ export function RoleRow({ isCurrentUser, member, onCodeIssued }: Props): ReactNo
     setIsSheetOpen(false);
     if (role !== member.role) {
       confirmAction(
-        { confirmLabel: t('team.role.confirm'), isDestructive: isCurrentUser, message: describeEffect(role), title: t('team.role.title', { role: t(`common.roles.${role}`) }) },
+        {
+          confirmLabel: t('team.role.confirm'),
+          isDestructive: isCurrentUser,
+          message: describeEffect(role),
+          title: t('team.role.title', { role: t(`common.roles.${role}`) }),
+        },
         () => changeRole(role),
       );
     }
@@ -47,12 +56,22 @@ export function RoleRow({ isCurrentUser, member, onCodeIssued }: Props): ReactNo
 
   return (
     <>
-      <CommandRow icon={ShieldCheck} loading={mutation.isPending} onPress={() => setIsSheetOpen(true)} subtitle={t(`common.roles.${member.role}`)} title={t('team.role.label')} />
+      <CommandRow
+        icon={ShieldCheck}
+        loading={mutation.isPending}
+        onPress={() => setIsSheetOpen(true)}
+        subtitle={t(`common.roles.${member.role}`)}
+        title={t('team.role.label')}
+      />
       {isSheetOpen && (
         <OptionSheet
           onClose={() => setIsSheetOpen(false)}
           onSelect={selectRole}
-          options={ROLES.map((role) => ({ hint: t(`team.role.hints.${role}`), label: t(`common.roles.${role}`), value: role }))}
+          options={ROLES.map((role) => ({
+            hint: t(`team.role.hints.${role}`),
+            label: t(`common.roles.${role}`),
+            value: role,
+          }))}
           selectedValues={[member.role]}
           title={t('team.role.label')}
         />

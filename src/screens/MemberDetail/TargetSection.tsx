@@ -21,15 +21,25 @@ function TargetRow({ isEditable, member, target }: Props & { target: WorkTarget 
   const deletion = useDeleteTarget(member.id);
   const weekdayNames = t('common.calendarNames.weekdaysShort').split(' ');
   const workdays = target.workdays.map((weekday) => weekdayNames[weekday - 1]).join(', ');
-  const start = target.validFrom ? t('team.targets.fromDate', { date: formatDate(target.validFrom) }) : t('team.targets.fromFirstSignIn');
+  const start = target.validFrom
+    ? t('team.targets.fromDate', { date: formatDate(target.validFrom) })
+    : t('team.targets.fromFirstSignIn');
   const [title, subtitle] =
     target.weeklyMinutes === null
       ? [t('team.targets.none'), start]
-      : [t('team.targets.perWeek', { hours: formatHours(target.weeklyMinutes) }), `${start}\n${workdays}`];
+      : [
+          t('team.targets.perWeek', { hours: formatHours(target.weeklyMinutes) }),
+          `${start}\n${workdays}`,
+        ];
 
   function confirmDeletion(): void {
     confirmAction(
-      { confirmLabel: t('common.remove'), isDestructive: true, message: t('team.targets.removeMessage'), title: t('team.targets.removeTitle') },
+      {
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+        message: t('team.targets.removeMessage'),
+        title: t('team.targets.removeTitle'),
+      },
       () => deletion.mutateAsync(target.id),
     );
   }
@@ -38,7 +48,17 @@ function TargetRow({ isEditable, member, target }: Props & { target: WorkTarget 
     <ListRow
       subtitle={subtitle}
       title={title}
-      trailing={isEditable && <IconButton icon={Trash} label={t('team.targets.remove', { start })} loading={deletion.isPending || deletion.isSuccess} onPress={confirmDeletion} variant="soft" />}
+      trailing={
+        isEditable && (
+          <IconButton
+            icon={Trash}
+            label={t('team.targets.remove', { start })}
+            loading={deletion.isPending || deletion.isSuccess}
+            onPress={confirmDeletion}
+            variant="soft"
+          />
+        )
+      }
     />
   );
 }
@@ -51,9 +71,22 @@ export function TargetSection({ isEditable, member }: Props): ReactNode {
 
   return (
     <>
-      <SectionHeading title={t('team.targets.title')} trailing={hasTargets && openSheet && <Button label={t('common.change')} onPress={openSheet} variant="text" />} />
+      <SectionHeading
+        title={t('team.targets.title')}
+        trailing={
+          hasTargets &&
+          openSheet && <Button label={t('common.change')} onPress={openSheet} variant="text" />
+        }
+      />
       <CardList>
-        {!hasTargets && <CommandRow icon={CalendarClock} onPress={openSheet} subtitle={t('team.targets.emptyHint')} title={t(isEditable ? 'team.targets.set' : 'team.targets.none')} />}
+        {!hasTargets && (
+          <CommandRow
+            icon={CalendarClock}
+            onPress={openSheet}
+            subtitle={t('team.targets.emptyHint')}
+            title={t(isEditable ? 'team.targets.set' : 'team.targets.none')}
+          />
+        )}
         {[...member.targets].reverse().map((target) => (
           <TargetRow isEditable={isEditable} key={target.id} member={member} target={target} />
         ))}

@@ -33,10 +33,17 @@ export function TargetSheet({ member, onClose }: Props): ReactNode {
     resolver: zodResolver(latestTarget ? targetFormSchema : firstTargetFormSchema),
   });
   const { field: validFrom } = useController({ control, name: 'validFrom' });
-  const { field: workdays, fieldState: workdaysState } = useController({ control, name: 'workdays' });
+  const { field: workdays, fieldState: workdaysState } = useController({
+    control,
+    name: 'workdays',
+  });
 
   function toggleWorkday(weekday: number): void {
-    workdays.onChange(workdays.value.includes(weekday) ? workdays.value.filter((workday) => workday !== weekday) : [...workdays.value, weekday]);
+    workdays.onChange(
+      workdays.value.includes(weekday)
+        ? workdays.value.filter((workday) => workday !== weekday)
+        : [...workdays.value, weekday],
+    );
   }
 
   const submitForm = handleSubmit((request) =>
@@ -49,19 +56,50 @@ export function TargetSheet({ member, onClose }: Props): ReactNode {
   );
 
   return (
-    <GuardedSheet hasUnsavedInput={formState.isDirty} onClose={onClose} title={t('team.targets.title')}>
-      <FormTextField control={control} hint={latestTarget && t('team.targets.endHint')} keyboardType="numbers-and-punctuation" label={t('team.targets.weeklyHours')} name="weeklyMinutes" placeholder={t('team.targets.weeklyHoursPlaceholder')} />
+    <GuardedSheet
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+      title={t('team.targets.title')}
+    >
+      <FormTextField
+        control={control}
+        hint={latestTarget && t('team.targets.endHint')}
+        keyboardType="numbers-and-punctuation"
+        label={t('team.targets.weeklyHours')}
+        name="weeklyMinutes"
+        placeholder={t('team.targets.weeklyHoursPlaceholder')}
+      />
       <Column gap={6}>
-        <Typography color="muted" variant="caption">{t('team.targets.workdays')}</Typography>
+        <Typography color="muted" variant="caption">
+          {t('team.targets.workdays')}
+        </Typography>
         <Row gap={6} wrap>
-          {t('common.calendarNames.weekdaysShort').split(' ').map((weekdayName, index) => (
-            <Chip key={weekdayName} label={weekdayName} onPress={() => toggleWorkday(index + 1)} selected={workdays.value.includes(index + 1)} />
-          ))}
+          {t('common.calendarNames.weekdaysShort')
+            .split(' ')
+            .map((weekdayName, index) => (
+              <Chip
+                key={weekdayName}
+                label={weekdayName}
+                onPress={() => toggleWorkday(index + 1)}
+                selected={workdays.value.includes(index + 1)}
+              />
+            ))}
         </Row>
         <FieldError code={workdaysState.error?.message} />
       </Column>
-      <DateTimeField hint={t(validFrom.value ? 'team.targets.validFromHint' : 'team.targets.undatedHint')} label={t('team.targets.validFrom')} mode="date" onChange={validFrom.onChange} value={validFrom.value} />
-      <MutationButton isConnected={isConnected} label={t('common.save')} mutation={mutation} onPress={() => void submitForm()} />
+      <DateTimeField
+        hint={t(validFrom.value ? 'team.targets.validFromHint' : 'team.targets.undatedHint')}
+        label={t('team.targets.validFrom')}
+        mode="date"
+        onChange={validFrom.onChange}
+        value={validFrom.value}
+      />
+      <MutationButton
+        isConnected={isConnected}
+        label={t('common.save')}
+        mutation={mutation}
+        onPress={() => void submitForm()}
+      />
     </GuardedSheet>
   );
 }

@@ -43,7 +43,20 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
   const isEditable = canManageRole(user.role, member.role);
   return (
     <ScrollScreen
-      header={<StackHeader trailing={isEditable && <IconButton icon={Pencil} label={t('team.member.edit')} onPress={() => setIsEditing(true)} variant="soft" />} />}
+      header={
+        <StackHeader
+          trailing={
+            isEditable && (
+              <IconButton
+                icon={Pencil}
+                label={t('team.member.edit')}
+                onPress={() => setIsEditing(true)}
+                variant="soft"
+              />
+            )
+          }
+        />
+      }
       refresh={refresh}
     >
       <MemberHeading member={member} />
@@ -53,12 +66,20 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
         <CommandRow
           icon={Euro}
           onPress={isEditable ? () => setIsEditing(true) : undefined}
-          subtitle={member.hourlyRateCents === null ? t('team.member.noCostRate') : t('team.member.costRateValue', { amount: formatMoney(member.hourlyRateCents) })}
+          subtitle={
+            member.hourlyRateCents === null
+              ? t('team.member.noCostRate')
+              : t('team.member.costRateValue', { amount: formatMoney(member.hourlyRateCents) })
+          }
           title={t('team.member.costRate')}
         />
       </CardList>
       <TargetSection isEditable={isEditable} member={member} />
-      {isEditable ? <AccessSection member={member} /> : <Notice message={t('team.member.adminsOnly')} />}
+      {isEditable ? (
+        <AccessSection member={member} />
+      ) : (
+        <Notice message={t('team.member.adminsOnly')} />
+      )}
       {isEditing && <MemberSheet member={member} onClose={() => setIsEditing(false)} />}
     </ScrollScreen>
   );

@@ -20,7 +20,9 @@ import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 
 import { WorkingTimeSettings } from './WorkingTimeSettings';
 
-export function OrganisationSettingsScreen({ navigation }: ScreenProps<'OrganisationSettings'>): ReactNode {
+export function OrganisationSettingsScreen({
+  navigation,
+}: ScreenProps<'OrganisationSettings'>): ReactNode {
   const { t } = useTranslation();
   const query = useOrganisation();
   const refresh = useRefresh();
@@ -42,15 +44,40 @@ export function OrganisationSettingsScreen({ navigation }: ScreenProps<'Organisa
     <ScrollScreen header={header} refresh={refresh}>
       <Card background="hero">
         <Column gap={2}>
-        <Typography color="onHero" variant="heading">{organisation.name}</Typography>
-        {organisation.address ? <Typography color="heroCaption" variant="caption">{organisation.address}</Typography> : null}
+          <Typography color="onHero" variant="heading">
+            {organisation.name}
+          </Typography>
+          {organisation.address ? (
+            <Typography color="heroCaption" variant="caption">
+              {organisation.address}
+            </Typography>
+          ) : null}
         </Column>
       </Card>
       {!isConnected && <Notice icon={CloudOff} message={t('team.offline')} />}
       <CardList>
-        <CommandRow icon={FileText} onPress={() => navigation.navigate('ProviderDetails')} subtitle={t(isComplete ? 'organisation.provider.summary' : 'organisation.provider.incomplete')} title={t('organisation.provider.title')} tone={isComplete ? 'primary' : 'warning'} />
-        <CommandRow icon={Landmark} onPress={() => navigation.navigate('WelfareOffices')} subtitle={t('organisation.offices.summary')} title={t('organisation.offices.title')} />
-        <CommandRow icon={MapPin} onPress={() => navigation.navigate('Sites')} subtitle={t(hasSites ? 'organisation.sites.summary' : 'organisation.sites.emptyTitle')} title={t('organisation.sites.title')} tone={hasSites ? 'primary' : 'warning'} />
+        <CommandRow
+          icon={FileText}
+          onPress={() => navigation.navigate('ProviderDetails')}
+          subtitle={t(
+            isComplete ? 'organisation.provider.summary' : 'organisation.provider.incomplete',
+          )}
+          title={t('organisation.provider.title')}
+          tone={isComplete ? 'primary' : 'warning'}
+        />
+        <CommandRow
+          icon={Landmark}
+          onPress={() => navigation.navigate('WelfareOffices')}
+          subtitle={t('organisation.offices.summary')}
+          title={t('organisation.offices.title')}
+        />
+        <CommandRow
+          icon={MapPin}
+          onPress={() => navigation.navigate('Sites')}
+          subtitle={t(hasSites ? 'organisation.sites.summary' : 'organisation.sites.emptyTitle')}
+          title={t('organisation.sites.title')}
+          tone={hasSites ? 'primary' : 'warning'}
+        />
       </CardList>
       <WorkingTimeSettings organisation={organisation} />
     </ScrollScreen>

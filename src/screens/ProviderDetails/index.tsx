@@ -52,16 +52,57 @@ function ProviderForm({ organisation }: { organisation: Organisation }): ReactNo
 
   return (
     <ScrollScreen
-      footer={<MutationButton isConnected={isConnected} label={t('common.save')} mutation={mutation} onPress={() => void submitForm()} />}
+      footer={
+        <MutationButton
+          isConnected={isConnected}
+          label={t('common.save')}
+          mutation={mutation}
+          onPress={() => void submitForm()}
+        />
+      }
       header={<StackHeader title={t('organisation.provider.title')} />}
     >
       <Notice message={t('organisation.provider.hint')} />
-      <FormTextField autoCapitalize="words" control={control} label={t('organisation.provider.name')} name="name" />
-      <FormTextField control={control} label={t('organisation.address')} multiline name="address" placeholder={t('organisation.addressPlaceholder')} />
-      <FormTextField autoCorrect={false} control={control} keyboardType="numbers-and-punctuation" label={t('organisation.provider.taxNumber')} name="taxNumber" />
-      <FormTextField autoCapitalize="characters" autoCorrect={false} control={control} label={t('organisation.provider.iban')} name="iban" />
-      <FormTextField control={control} inputMode="numeric" label={t('organisation.provider.paymentTerm')} name="paymentTermDays" />
-      <FormTextField control={control} hint={t('organisation.provider.vatExemptionHint')} label={t('organisation.provider.vatExemptionNote')} multiline name="vatExemptionNote" />
+      <FormTextField
+        autoCapitalize="words"
+        control={control}
+        label={t('organisation.provider.name')}
+        name="name"
+      />
+      <FormTextField
+        control={control}
+        label={t('organisation.address')}
+        multiline
+        name="address"
+        placeholder={t('organisation.addressPlaceholder')}
+      />
+      <FormTextField
+        autoCorrect={false}
+        control={control}
+        keyboardType="numbers-and-punctuation"
+        label={t('organisation.provider.taxNumber')}
+        name="taxNumber"
+      />
+      <FormTextField
+        autoCapitalize="characters"
+        autoCorrect={false}
+        control={control}
+        label={t('organisation.provider.iban')}
+        name="iban"
+      />
+      <FormTextField
+        control={control}
+        inputMode="numeric"
+        label={t('organisation.provider.paymentTerm')}
+        name="paymentTermDays"
+      />
+      <FormTextField
+        control={control}
+        hint={t('organisation.provider.vatExemptionHint')}
+        label={t('organisation.provider.vatExemptionNote')}
+        multiline
+        name="vatExemptionNote"
+      />
     </ScrollScreen>
   );
 }

@@ -15,15 +15,32 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const { displayName: name, signInCode } = route.params;
 
   return (
-    <ScrollScreen footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />} header={<StackHeader title={t('auth.codeLabel')} />}>
+    <ScrollScreen
+      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      header={<StackHeader title={t('auth.codeLabel')} />}
+    >
       <Column gap={4}>
-        <Typography centered variant="heading">{name}</Typography>
-        <Typography centered color="muted" variant="caption">{t('team.code.instructions')}</Typography>
+        <Typography centered variant="heading">
+          {name}
+        </Typography>
+        <Typography centered color="muted" variant="caption">
+          {t('team.code.instructions')}
+        </Typography>
       </Column>
-      <QrCodeCard fileName={t('team.code.fileName')} imageCaption={signInCode.code} label={t('team.code.qrLabel', { name })} shareLabel={t('common.share')} value={signInCode.code}>
+      <QrCodeCard
+        fileName={t('team.code.fileName')}
+        imageCaption={signInCode.code}
+        label={t('team.code.qrLabel', { name })}
+        shareLabel={t('common.share')}
+        value={signInCode.code}
+      >
         <Column gap={2}>
-          <Typography centered selectable tabular variant="strong">{signInCode.code}</Typography>
-          <Typography centered color="muted" variant="caption">{t('team.code.expiry', { instant: formatInstant(signInCode.expiresAt) })}</Typography>
+          <Typography centered selectable tabular variant="strong">
+            {signInCode.code}
+          </Typography>
+          <Typography centered color="muted" variant="caption">
+            {t('team.code.expiry', { instant: formatInstant(signInCode.expiresAt) })}
+          </Typography>
         </Column>
       </QrCodeCard>
       <Notice message={t('team.code.warning', { name })} tone="warning" />

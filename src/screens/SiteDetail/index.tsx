@@ -33,7 +33,11 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
     return (
       <ScrollScreen header={<StackHeader title={t('organisation.sites.detailTitle')} />}>
         {query.data ? (
-          <StatePanel icon={MapPinOff} message={t('organisation.sites.removedHint')} title={t('organisation.sites.removed')} />
+          <StatePanel
+            icon={MapPinOff}
+            message={t('organisation.sites.removedHint')}
+            title={t('organisation.sites.removed')}
+          />
         ) : (
           <QueryFallback query={query} skeletonHeights={[380, 210]} />
         )}
@@ -45,7 +49,12 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
 
   function confirmTokenReplacement(): void {
     confirmAction(
-      { confirmLabel: t('organisation.sites.replaceTokenConfirm'), isDestructive: true, message: t('organisation.sites.replaceTokenMessage'), title: t('organisation.sites.replaceTokenTitle') },
+      {
+        confirmLabel: t('organisation.sites.replaceTokenConfirm'),
+        isDestructive: true,
+        message: t('organisation.sites.replaceTokenMessage'),
+        title: t('organisation.sites.replaceTokenTitle'),
+      },
       async () => {
         await tokenReplacement.mutateAsync();
         announceSuccess(t('organisation.sites.tokenReplaced'));
@@ -55,7 +64,12 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
 
   function confirmRemoval(): void {
     confirmAction(
-      { confirmLabel: t('common.remove'), isDestructive: true, message: t('organisation.sites.removeMessage'), title: t('organisation.sites.removeTitle', { name }) },
+      {
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+        message: t('organisation.sites.removeMessage'),
+        title: t('organisation.sites.removeTitle', { name }),
+      },
       async () => {
         await removal.mutateAsync(undefined, { onSuccess: () => navigation.goBack() });
         announceSuccess(t('organisation.sites.removed'));
@@ -66,13 +80,38 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
   return (
     <ScrollScreen header={<StackHeader title={name} />} refresh={refresh}>
       {!isConnected && <Notice icon={CloudOff} message={t('team.offline')} />}
-      <QrCodeCard fileName={t('organisation.sites.fileName')} imageCaption={name} label={t('organisation.sites.qrLabel', { name })} shareLabel={t('organisation.sites.share')} value={qrToken}>
-        <Typography centered color="muted" variant="caption">{t('organisation.sites.printHint')}</Typography>
+      <QrCodeCard
+        fileName={t('organisation.sites.fileName')}
+        imageCaption={name}
+        label={t('organisation.sites.qrLabel', { name })}
+        shareLabel={t('organisation.sites.share')}
+        value={qrToken}
+      >
+        <Typography centered color="muted" variant="caption">
+          {t('organisation.sites.printHint')}
+        </Typography>
       </QrCodeCard>
       <CardList>
-        <CommandRow icon={MapPin} onPress={() => navigation.navigate('SiteEditor', { site })} subtitle={`${formatPosition(site)}\n${t('organisation.sites.radiusValue', { radiusM })}`} title={t('organisation.sites.edit')} />
-        <CommandRow icon={RefreshCw} loading={tokenReplacement.isPending} onPress={confirmTokenReplacement} subtitle={t('organisation.sites.replaceTokenHint')} title={t('organisation.sites.replaceToken')} />
-        <CommandRow icon={MapPinOff} loading={removal.isPending} onPress={confirmRemoval} title={t('organisation.sites.remove')} tone="danger" />
+        <CommandRow
+          icon={MapPin}
+          onPress={() => navigation.navigate('SiteEditor', { site })}
+          subtitle={`${formatPosition(site)}\n${t('organisation.sites.radiusValue', { radiusM })}`}
+          title={t('organisation.sites.edit')}
+        />
+        <CommandRow
+          icon={RefreshCw}
+          loading={tokenReplacement.isPending}
+          onPress={confirmTokenReplacement}
+          subtitle={t('organisation.sites.replaceTokenHint')}
+          title={t('organisation.sites.replaceToken')}
+        />
+        <CommandRow
+          icon={MapPinOff}
+          loading={removal.isPending}
+          onPress={confirmRemoval}
+          title={t('organisation.sites.remove')}
+          tone="danger"
+        />
       </CardList>
     </ScrollScreen>
   );

@@ -26,7 +26,11 @@ export function SiteEditorScreen({ navigation, route }: ScreenProps<'SiteEditor'
   const { requestPosition, status } = usePosition();
   const { openSettings } = usePermission('location');
   const { control, formState, handleSubmit, setValue } = useForm({
-    defaultValues: { name: site?.name ?? '', position: site ? formatPosition(site) : '', radiusM: String(site?.radiusM ?? DEFAULT_RADIUS_M) },
+    defaultValues: {
+      name: site?.name ?? '',
+      position: site ? formatPosition(site) : '',
+      radiusM: String(site?.radiusM ?? DEFAULT_RADIUS_M),
+    },
     resolver: zodResolver(siteFormSchema),
   });
   const markSaved = useDiscardGuard(formState.isDirty);
@@ -39,26 +43,70 @@ export function SiteEditorScreen({ navigation, route }: ScreenProps<'SiteEditor'
   }
 
   const submitForm = handleSubmit(({ position, ...fields }) =>
-    mutation.mutate({ ...fields, ...position }, {
-      onSuccess({ id }) {
-        markSaved();
-        announceSuccess(t('organisation.sites.saved'));
-        navigation.popTo('SiteDetail', { siteId: id });
+    mutation.mutate(
+      { ...fields, ...position },
+      {
+        onSuccess({ id }) {
+          markSaved();
+          announceSuccess(t('organisation.sites.saved'));
+          navigation.popTo('SiteDetail', { siteId: id });
+        },
       },
-    }),
+    ),
   );
 
   return (
     <ScrollScreen
-      footer={<MutationButton isConnected={isConnected} label={t('common.save')} mutation={mutation} onPress={() => void submitForm()} />}
-      header={<StackHeader title={t(site ? 'organisation.sites.edit' : 'organisation.sites.newTitle')} />}
+      footer={
+        <MutationButton
+          isConnected={isConnected}
+          label={t('common.save')}
+          mutation={mutation}
+          onPress={() => void submitForm()}
+        />
+      }
+      header={
+        <StackHeader title={t(site ? 'organisation.sites.edit' : 'organisation.sites.newTitle')} />
+      }
     >
-      <FormTextField control={control} label={t('organisation.sites.name')} name="name" placeholder={t('organisation.sites.namePlaceholder')} />
-      <Button icon={LocateFixed} label={t('organisation.sites.useLocation')} loading={status === 'locating'} onPress={() => void fillPosition()} variant="soft" />
-      {status === 'unavailable' && <Notice message={t('organisation.sites.locationUnavailable')} tone="warning" />}
-      {status === 'denied' && <Notice action={{ label: t('common.openSettings'), onPress: openSettings }} message={t('organisation.sites.locationDenied')} tone="warning" />}
-      <FormTextField autoCorrect={false} control={control} hint={t('organisation.sites.positionHint')} keyboardType="numbers-and-punctuation" label={t('organisation.sites.position')} name="position" />
-      <FormTextField control={control} hint={t('organisation.sites.radiusHint')} inputMode="numeric" label={t('organisation.sites.radius')} name="radiusM" />
+      <FormTextField
+        control={control}
+        label={t('organisation.sites.name')}
+        name="name"
+        placeholder={t('organisation.sites.namePlaceholder')}
+      />
+      <Button
+        icon={LocateFixed}
+        label={t('organisation.sites.useLocation')}
+        loading={status === 'locating'}
+        onPress={() => void fillPosition()}
+        variant="soft"
+      />
+      {status === 'unavailable' && (
+        <Notice message={t('organisation.sites.locationUnavailable')} tone="warning" />
+      )}
+      {status === 'denied' && (
+        <Notice
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
+          message={t('organisation.sites.locationDenied')}
+          tone="warning"
+        />
+      )}
+      <FormTextField
+        autoCorrect={false}
+        control={control}
+        hint={t('organisation.sites.positionHint')}
+        keyboardType="numbers-and-punctuation"
+        label={t('organisation.sites.position')}
+        name="position"
+      />
+      <FormTextField
+        control={control}
+        hint={t('organisation.sites.radiusHint')}
+        inputMode="numeric"
+        label={t('organisation.sites.radius')}
+        name="radiusM"
+      />
     </ScrollScreen>
   );
 }

@@ -17,14 +17,22 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactNode {
   const query = useSites();
   const refresh = useRefresh();
   const sites = query.data ?? [];
-  const addAction = { label: t('organisation.sites.add'), onPress: () => navigation.navigate('SiteEditor', {}) };
+  const addAction = {
+    label: t('organisation.sites.add'),
+    onPress: () => navigation.navigate('SiteEditor', {}),
+  };
 
   return (
     <ListScreen
       data={sites}
       emptyState={
         query.data ? (
-          <StatePanel action={{ ...addAction, icon: Plus }} icon={MapPin} message={t('organisation.sites.emptyHint')} title={t('organisation.sites.emptyTitle')} />
+          <StatePanel
+            action={{ ...addAction, icon: Plus }}
+            icon={MapPin}
+            message={t('organisation.sites.emptyHint')}
+            title={t('organisation.sites.emptyTitle')}
+          />
         ) : (
           <QueryFallback query={query} />
         )
@@ -35,7 +43,12 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactNode {
       refresh={refresh}
       renderItem={({ index, item: { id, name, radiusM } }) => (
         <CardSegment index={index} rowCount={sites.length}>
-          <CommandRow icon={MapPin} onPress={() => navigation.navigate('SiteDetail', { siteId: id })} subtitle={t('organisation.sites.radiusValue', { radiusM })} title={name} />
+          <CommandRow
+            icon={MapPin}
+            onPress={() => navigation.navigate('SiteDetail', { siteId: id })}
+            subtitle={t('organisation.sites.radiusValue', { radiusM })}
+            title={name}
+          />
         </CardSegment>
       )}
     />

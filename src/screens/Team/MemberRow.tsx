@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, Icon, Meter, Pill, Row, Touchable, Typography } from '@/components/atoms';
 import { getMemberStatus, type TeamMember } from '@/domain/team';
 import { formatHours } from '@/i18n/format';
-
 import { describeAbsence } from '@/i18n/timeFormat';
+
 import { InvitePill } from './InvitePill';
 
 type Props = {
@@ -31,20 +31,31 @@ export function MemberRow({ isCurrentUser, maximumMinutes, member, onPress }: Pr
         <Avatar name={member.displayName} />
         <Column gap={2} grow>
           <Typography variant="strong">{member.displayName}</Typography>
-          <Typography color="muted" variant="caption">{isCurrentUser ? t('team.ownRole', { role }) : role}</Typography>
+          <Typography color="muted" variant="caption">
+            {isCurrentUser ? t('team.ownRole', { role }) : role}
+          </Typography>
         </Column>
         {status === 'active' || member.minutes > 0 ? (
-          <Typography tabular variant="strong" style={styles.hours}>{formatHours(member.minutes)}</Typography>
+          <Typography style={styles.hours} tabular variant="strong">
+            {formatHours(member.minutes)}
+          </Typography>
         ) : (
           <Icon glyph={ChevronRight} />
         )}
       </Row>
-      {member.minutes > 0 && <Meter label={t('team.documented')} percent={(member.minutes / maximumMinutes) * 100} />}
+      {member.minutes > 0 && (
+        <Meter label={t('team.documented')} percent={(member.minutes / maximumMinutes) * 100} />
+      )}
       {(status === 'invited' || member.absences.length > 0) && (
         <Row gap={6} wrap>
           {status === 'invited' && <InvitePill codeExpiresAt={member.codeExpiresAt} />}
           {member.absences.map((absence) => (
-            <Pill icon={CalendarOff} key={absence.id} label={t('team.absence', describeAbsence(absence))} tone="primary" />
+            <Pill
+              icon={CalendarOff}
+              key={absence.id}
+              label={t('team.absence', describeAbsence(absence))}
+              tone="primary"
+            />
           ))}
         </Row>
       )}

@@ -8,7 +8,14 @@ import { StyleSheet } from 'react-native';
 
 import { metrics } from '@/assets/theme';
 import { Button, Card, Column, IconButton, Row, Typography } from '@/components/atoms';
-import { CardSegment, MonthSwitcher, Notice, SectionHeading, StatePanel, TabHeader } from '@/components/molecules';
+import {
+  CardSegment,
+  MonthSwitcher,
+  Notice,
+  SectionHeading,
+  StatePanel,
+  TabHeader,
+} from '@/components/molecules';
 import { QueryFallback } from '@/components/organisms';
 import { ListScreen } from '@/components/templates';
 import { getCurrentDate, toMonth } from '@/domain/calendar';
@@ -43,13 +50,25 @@ export function TeamScreen(): ReactNode {
       header={
         <TabHeader
           title={t('common.tabs.Team')}
-          trailing={<IconButton icon={Settings} label={t('team.settings')} onPress={() => navigation.navigate('OrganisationSettings')} variant="soft" />}
+          trailing={
+            <IconButton
+              icon={Settings}
+              label={t('team.settings')}
+              onPress={() => navigation.navigate('OrganisationSettings')}
+              variant="soft"
+            />
+          }
         />
       }
       keyExtractor={({ member }) => member.id}
       listFooter={
         rows.length === 1 && (
-          <StatePanel action={{ icon: UserRoundPlus, label: t('team.inviteFirst'), onPress: openInvite }} icon={UsersRound} message={t('team.emptyHint')} title={t('team.emptyTitle')} />
+          <StatePanel
+            action={{ icon: UserRoundPlus, label: t('team.inviteFirst'), onPress: openInvite }}
+            icon={UsersRound}
+            message={t('team.emptyHint')}
+            title={t('team.emptyTitle')}
+          />
         )
       }
       refresh={refresh}
@@ -61,7 +80,12 @@ export function TeamScreen(): ReactNode {
             </Column>
           )}
           <CardSegment index={index} rowCount={rowCount}>
-            <MemberRow isCurrentUser={member.id === user.id} maximumMinutes={maximumMinutes} member={member} onPress={() => navigation.navigate('MemberDetail', { userId: member.id })} />
+            <MemberRow
+              isCurrentUser={member.id === user.id}
+              maximumMinutes={maximumMinutes}
+              member={member}
+              onPress={() => navigation.navigate('MemberDetail', { userId: member.id })}
+            />
           </CardSegment>
         </>
       )}
@@ -71,15 +95,31 @@ export function TeamScreen(): ReactNode {
         <Card background="hero">
           <Row spread wrap>
             <Column gap={0}>
-              <Typography color="heroCaption" variant="caption">{t('team.documented')}</Typography>
-              <Typography color="onHero" tabular variant="heading">{formatHours(team.totalMinutes)}</Typography>
+              <Typography color="heroCaption" variant="caption">
+                {t('team.documented')}
+              </Typography>
+              <Typography color="onHero" tabular variant="heading">
+                {formatHours(team.totalMinutes)}
+              </Typography>
             </Column>
-            <Button icon={UserRoundPlus} label={t('team.invite.action')} onPress={openInvite} variant="hero" />
+            <Button
+              icon={UserRoundPlus}
+              label={t('team.invite.action')}
+              onPress={openInvite}
+              variant="hero"
+            />
           </Row>
         </Card>
       )}
       {sites.length === 0 && (
-        <Notice action={{ label: t('organisation.sites.add'), onPress: () => navigation.navigate('SiteEditor', {}) }} icon={MapPin} message={t('organisation.sites.emptyHint')} />
+        <Notice
+          action={{
+            label: t('organisation.sites.add'),
+            onPress: () => navigation.navigate('SiteEditor', {}),
+          }}
+          icon={MapPin}
+          message={t('organisation.sites.emptyHint')}
+        />
       )}
     </ListScreen>
   );

@@ -11,7 +11,14 @@ import { useTheme } from '@/context/theme';
 
 import { ListRow } from '../ListRow';
 
-type Props = { icon: LucideIcon; loading?: boolean; onPress?: () => void; subtitle?: string; title: string; tone?: Tone };
+type Props = {
+  icon: LucideIcon;
+  loading?: boolean;
+  onPress?: () => void;
+  subtitle?: string;
+  title: string;
+  tone?: Tone;
+};
 
 /** A ListRow with an icon tile. While loading, it shows a spinner and cannot be pressed. */
 export function CommandRow({ icon, loading, onPress, tone, ...textProps }: Props): ReactNode {
@@ -22,7 +29,11 @@ export function CommandRow({ icon, loading, onPress, tone, ...textProps }: Props
       {...textProps}
       leading={<IconTile icon={icon} tone={tone} />}
       onPress={loading ? undefined : onPress}
-      trailing={loading ? <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} /> : undefined}
+      trailing={
+        loading ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+        ) : undefined
+      }
     />
   );
 }

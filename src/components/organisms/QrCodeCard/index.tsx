@@ -30,7 +30,14 @@ const CAPTION_FONT_SIZE = 13;
 const CAPTION_CAPACITY = 22;
 
 /** A QR code, dark on white in both themes, that can be shared as a PNG. */
-export function QrCodeCard({ children, fileName, imageCaption, label, shareLabel, value }: Props): ReactNode {
+export function QrCodeCard({
+  children,
+  fileName,
+  imageCaption,
+  label,
+  shareLabel,
+  value,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { shareFile } = useDevice();
   const imageRef = useRef<Svg>(null);
@@ -49,16 +56,26 @@ export function QrCodeCard({ children, fileName, imageCaption, label, shareLabel
             fontFamily={textVariants.strong.fontFamily}
             fontSize={CAPTION_FONT_SIZE * Math.min(1, CAPTION_CAPACITY / imageCaption.length)}
             textAnchor="middle"
-            x={QR_SIZE / 2}
-            y={QR_SIZE + CAPTION_FONT_SIZE}
+            transform={`translate(${QR_SIZE / 2} ${QR_SIZE + CAPTION_FONT_SIZE})`}
           >
             {imageCaption}
           </SvgText>
-          <QRCode backgroundColor={colors.paper} color={colors.ink} quietZone={QUIET_ZONE} size={QR_SIZE} value={value} />
+          <QRCode
+            backgroundColor={colors.paper}
+            color={colors.ink}
+            quietZone={QUIET_ZONE}
+            size={QR_SIZE}
+            value={value}
+          />
         </Svg>
       </View>
       {children}
-      <Button icon={Share2} label={shareLabel} onPress={() => imageRef.current?.toDataURL(shareImage)} variant="soft" />
+      <Button
+        icon={Share2}
+        label={shareLabel}
+        onPress={() => imageRef.current?.toDataURL(shareImage)}
+        variant="soft"
+      />
     </Card>
   );
 }
@@ -66,5 +83,11 @@ export function QrCodeCard({ children, fileName, imageCaption, label, shareLabel
 const styles = StyleSheet.create({
   image: { flexShrink: 0 },
   // Crops the caption, which would not follow the text size on screen.
-  viewport: { alignSelf: 'center', borderRadius: metrics.radius, height: QR_SIZE, overflow: 'hidden', width: QR_SIZE },
+  viewport: {
+    alignSelf: 'center',
+    borderRadius: metrics.radius,
+    height: QR_SIZE,
+    overflow: 'hidden',
+    width: QR_SIZE,
+  },
 });

@@ -6,7 +6,12 @@ import { SIGN_IN_CODE } from '@test/fakeApi/managementRoutes';
 import { Refusal } from '@test/fakeApi/request';
 import { fillFields, renderTeam } from '@test/renderTeam';
 
-const FULL_TIME_TARGET = { id: 'target', validFrom: '2026-09-01', weeklyMinutes: 2340, workdays: [1, 2, 3, 4, 5] };
+const FULL_TIME_TARGET = {
+  id: 'target',
+  validFrom: '2026-09-01',
+  weeklyMinutes: 2340,
+  workdays: [1, 2, 3, 4, 5],
+};
 
 async function renderMember({ fields = {}, member = WORKER, signedInAs = ADMIN } = {}) {
   const app = await renderTeam({ memberFields: { [member.id]: fields }, signedInAs });
@@ -110,7 +115,9 @@ it('offers a manager no action on an admin', async () => {
   await renderMember({ member: ADMIN, signedInAs: MANAGER });
 
   expect(screen.getByText(/Only an admin can change/)).toBeOnTheScreen();
-  expect(screen.queryAllByRole('button', { name: /sign-in code|Deactivate|Edit|target|Cost rate/ })).toEqual([]);
+  expect(
+    screen.queryAllByRole('button', { name: /sign-in code|Deactivate|Edit|target|Cost rate/ }),
+  ).toEqual([]);
 });
 
 it('warns of the sign-out before it issues a new code', async () => {
@@ -126,11 +133,20 @@ it('warns of the sign-out before it issues a new code', async () => {
 it('names the undocumented visits before it deactivates', async () => {
   const { api, user } = await renderMember();
   api.setRoute('GET /members/{id}/undocumented-visits', () => ({
-    items: [{ appointmentId: 'visit', caseId: CASE_ID, caseName: 'Familie Nowak', start: '2027-01-11T15:00:00Z' }],
+    items: [
+      {
+        appointmentId: 'visit',
+        caseId: CASE_ID,
+        caseName: 'Familie Nowak',
+        start: '2027-01-11T15:00:00Z',
+      },
+    ],
   }));
 
   await pressButton(user, 'Deactivate');
-  expect(screen.getByText(/1 visit is not documented.*Familie Nowak – Mon, 11 Jan, 16:00/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/1 visit is not documented.*Familie Nowak – Mon, 11 Jan, 16:00/),
+  ).toBeOnTheScreen();
   await pressButton(user, 'Deactivate');
 
   expect(screen.getByText('Deactivated')).toBeOnTheScreen();

@@ -29,7 +29,11 @@ it('marks the provider details as incomplete until an invoice has what it needs'
   const { user } = await renderSettings();
 
   await pressButton(user, /Incomplete – needed for invoices/);
-  await fillFields(user, { Address: 'Lindenallee 12\n44135 Dortmund', IBAN: 'DE89 3704 0044 0532 0130 00', 'Tax number': '314/5702/1234' });
+  await fillFields(user, {
+    Address: 'Lindenallee 12\n44135 Dortmund',
+    IBAN: 'DE89 3704 0044 0532 0130 00',
+    'Tax number': '314/5702/1234',
+  });
   await pressButton(user, 'Save');
 
   expect(screen.getByText('Shown on your invoices')).toBeOnTheScreen();

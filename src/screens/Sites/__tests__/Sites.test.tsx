@@ -4,7 +4,14 @@ import QRCode from 'react-native-qrcode-svg';
 import { pressButton } from '@test/actions';
 import { fillFields, renderSettings } from '@test/renderTeam';
 
-const SITE = { id: 'site', lat: 51.5, lng: 7.4, name: 'Büro Nord', qrToken: 'first-token', radiusM: 150 };
+const SITE = {
+  id: 'site',
+  lat: 51.5,
+  lng: 7.4,
+  name: 'Büro Nord',
+  qrToken: 'first-token',
+  radiusM: 150,
+};
 
 async function renderSites(sites = [SITE]) {
   const app = await renderSettings({ sites });

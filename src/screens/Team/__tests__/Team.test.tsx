@@ -14,11 +14,19 @@ async function submitInvite(user: User, weeklyHours = '') {
 }
 
 it('lists a member with the hours and absences of the month', async () => {
-  const absence = { from: '2027-01-18', id: 'absence', kind: 'vacation' as const, to: '2027-01-22', userId: WORKER.id };
+  const absence = {
+    from: '2027-01-18',
+    id: 'absence',
+    kind: 'vacation' as const,
+    to: '2027-01-22',
+    userId: WORKER.id,
+  };
 
   await renderTeam({ memberFields: { [WORKER.id]: { absences: [absence], minutes: 1110 } } });
 
-  expect(screen.getByRole('button', { name: /Lena Brandt/ })).toHaveTextContent(/18:30 h.*Vacation · 18 Jan – 22 Jan/);
+  expect(screen.getByRole('button', { name: /Lena Brandt/ })).toHaveTextContent(
+    /18:30 h.*Vacation · 18 Jan – 22 Jan/,
+  );
 });
 
 it('marks a pending invite whose code has expired', async () => {
@@ -55,7 +63,10 @@ it('stores the invited member on the phone, but not the sign-in code', async () 
 
   await submitInvite(user);
 
-  const storedText = inspect([phone.encryptedStorage, phone.plainStorage], { depth: null, maxStringLength: null });
+  const storedText = inspect([phone.encryptedStorage, phone.plainStorage], {
+    depth: null,
+    maxStringLength: null,
+  });
   expect(storedText).toContain('member-4');
   expect(storedText).not.toContain(SIGN_IN_CODE);
 });
@@ -111,10 +122,13 @@ it('says offline that inviting needs a connection', async () => {
 it.each([
   { expectedCount: 1, signedInAs: ADMIN },
   { expectedCount: 0, signedInAs: MANAGER },
-])('offers $expectedCount admin option in the invite form of role $signedInAs.role', async ({ expectedCount, signedInAs }) => {
-  const { user } = await renderTeam({ signedInAs });
+])(
+  'offers $expectedCount admin option in the invite form of role $signedInAs.role',
+  async ({ expectedCount, signedInAs }) => {
+    const { user } = await renderTeam({ signedInAs });
 
-  await pressButton(user, 'Invite');
+    await pressButton(user, 'Invite');
 
-  expect(screen.queryAllByRole('radio', { name: 'Admin' })).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByRole('radio', { name: 'Admin' })).toHaveLength(expectedCount);
+  },
+);

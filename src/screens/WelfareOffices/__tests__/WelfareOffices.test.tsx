@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
-import { fillFields, renderSettings } from '@test/renderTeam';
+import { openTab, pressButton } from '@test/actions';
+import { fillFields, renderSettings, renderTeam } from '@test/renderTeam';
 
 const OFFICE = { address: null, email: null, id: 'office', name: 'Jugendamt Nord' };
 
@@ -40,4 +40,32 @@ it('keeps typed input when discarding it is cancelled', async () => {
   await pressButton(user, 'Cancel');
 
   expect(screen.getByLabelText('Name of the office')).toHaveDisplayValue('Jugendamt Süd');
+});
+
+describe('in the case editor', () => {
+  async function renderPicker() {
+    const app = await renderTeam({ offices: [OFFICE] });
+    await openTab(app.user, 'Cases');
+    await pressButton(app.user, 'New case');
+    await pressButton(app.user, /^Welfare office/);
+    return app;
+  }
+
+  it('picks an office', async () => {
+    const { user } = await renderPicker();
+
+    await user.press(screen.getByRole('radio', { name: 'Jugendamt Nord' }));
+
+    expect(screen.getByLabelText('Welfare office: Jugendamt Nord')).toBeOnTheScreen();
+  });
+
+  it('selects the office that is added from the picker', async () => {
+    const { user } = await renderPicker();
+
+    await pressButton(user, 'Add welfare office');
+    await fillFields(user, { 'Name of the office': 'Jugendamt Süd' });
+    await pressButton(user, 'Save');
+
+    expect(screen.getByLabelText('Welfare office: Jugendamt Süd')).toBeOnTheScreen();
+  });
 });
