@@ -55,3 +55,27 @@ test('check 5: a confidential entry is hidden from another worker and shown to t
   await expect(colleaguePhone.getText('Visible to the whole team.')).toBeVisible();
   await expect(colleaguePhone.getText('Child protection consultation.')).toHaveCount(0);
 });
+
+test('a visit planned and documented offline leads to the next open visit, and both sync', async ({
+  phone,
+  provider,
+}) => {
+  await phone.setState({ network: 'offline' });
+  await phone.pressButton('Add entry or visit');
+  await phone.pressButton(/^Plan a visit/);
+  await phone.pickDateTime('Start', '15:00');
+  await phone.pressButton('Save visit');
+  await phone.pressButton(/^15:00.*Documentation open/);
+  await phone.fillField('What happened?', 'Met the class teacher.');
+  await phone.pressButton('Save entry');
+  await phone.pressButton(/^Next: Familie Nowak/);
+  await phone.fillField('What happened?', 'Practised the morning routine.');
+  await phone.pressButton('Save entry');
+  await expect(phone.getText('Entry saved. Everything is documented.')).toBeVisible();
+
+  await phone.setState({ network: 'online' });
+
+  await expect(phone.getButton(/Practised the morning routine/)).toContainText('Synced');
+  const { items } = await provider.admin.callApi(`GET /cases/${provider.caseFile.id}/appointments`);
+  expect(items).toMatchObject([{ documented: true }, { documented: true }]);
+});

@@ -1,10 +1,11 @@
-import { type InfiniteData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { LocalEntry, Schemas } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
 import { fetchEntryHistory } from '@/data/services/entries';
 import { getErrorStatus } from '@/domain/errors';
+import { ENTRY_PAGES_FILTER, type EntryPages } from '@/sync/entryPages';
 import { selectEntryItems } from '@/sync/entryQueue';
 import { selectQueuedEntries } from '@/sync/overlay';
 
@@ -34,9 +35,7 @@ export function useEntryDetail(caseId: string, entryId: string): EntryDetail {
   });
 
   const pagedEntries = queryClient
-    .getQueriesData<InfiniteData<Schemas['EntryPage']>>({
-      queryKey: queryKeys.case(caseId, 'entries'),
-    })
+    .getQueriesData<EntryPages>(ENTRY_PAGES_FILTER)
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
   // Of equal versions the first counts: the snapshot has the most recent lockReason.
   const [cachedEntry] = [

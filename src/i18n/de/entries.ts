@@ -28,7 +28,7 @@ export const entries: typeof en.entries = {
   draftFailed: 'Nicht gesichert',
   draftNotice: 'Du hast Änderungen an diesem Eintrag noch nicht gespeichert.',
   drafts: 'Entwürfe',
-  draftSaved: 'Entwurf gesichert',
+  draftSaved: 'Entwurf',
   editTitle: 'Eintrag bearbeiten',
   errors: {
     case_archived: 'Der Fall ist archiviert und lässt sich nicht mehr ändern.',

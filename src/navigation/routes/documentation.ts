@@ -10,8 +10,13 @@ import { OpenDocumentationScreen } from '@/screens/OpenDocumentation';
 import type { ScreenRegistry } from '../types';
 
 export type DocumentationRoutes = {
-  /** Edits appointment, or plans a new one prefilled with caseId and date. */
-  AppointmentEditor: { appointment?: Appointment; caseId?: string; date?: string };
+  /** Edits appointment, or plans a new one prefilled with the other parameters. */
+  AppointmentEditor: {
+    appointment?: Appointment;
+    caseId?: string;
+    date?: string;
+    workerId?: string;
+  };
   CaseAppointments: { caseId: string };
   EntryDetail: { caseId: string; entryId: string };
   EntryEditor: EntrySource;

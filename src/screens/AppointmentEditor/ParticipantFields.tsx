@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Row, Typography } from '@/components/atoms';
+import { Avatar, FieldError, Row, Typography } from '@/components/atoms';
 import { SelectField } from '@/components/organisms';
 import { type AppointmentFormValues, selectEligibleWorkers } from '@/domain/appointmentForm';
 import { useCaseOptions } from '@/hooks/entries/useCaseOptions';
@@ -16,8 +16,11 @@ export function ParticipantFields({ isCaseFixed }: Props): ReactNode {
   const { t } = useTranslation();
   const { casesById, isManager, members, user } = useWorkingSet();
   const { control } = useFormContext<AppointmentFormValues>();
-  const { field: caseField, fieldState } = useController({ control, name: 'caseId' });
-  const { field: workerField } = useController({ control, name: 'workerId' });
+  const { field: caseField, fieldState: caseState } = useController({ control, name: 'caseId' });
+  const { field: workerField, fieldState: workerState } = useController({
+    control,
+    name: 'workerId',
+  });
   const caseOptions = useCaseOptions(caseField.value);
   const caseFile = casesById.get(caseField.value);
   const caseName = caseFile?.name ?? t('entries.unavailableCase');
@@ -39,15 +42,16 @@ export function ParticipantFields({ isCaseFixed }: Props): ReactNode {
         </Row>
       ) : (
         <SelectField
-          errorCode={fieldState.error?.message}
+          errorCode={caseState.error?.message}
           label={t('entries.case')}
           onChange={changeCase}
           options={caseOptions}
           value={caseField.value}
         />
       )}
-      {isManager && (
+      {isManager ? (
         <SelectField
+          errorCode={workerState.error?.message}
           label={t('appointments.worker')}
           onChange={workerField.onChange}
           options={selectEligibleWorkers(members, caseFile).map(({ displayName, id, role }) => ({
@@ -57,6 +61,8 @@ export function ParticipantFields({ isCaseFixed }: Props): ReactNode {
           }))}
           value={workerField.value}
         />
+      ) : (
+        <FieldError code={workerState.error?.message} />
       )}
     </>
   );

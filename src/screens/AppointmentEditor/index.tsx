@@ -65,14 +65,14 @@ export function AppointmentEditorScreen({
           place: '',
           repeatUntil: null,
           startTime: suggestStartTime(date, getCurrentInstant()),
-          workerId: user.id,
+          workerId: route.params.workerId ?? user.id,
         },
     mode: 'onChange',
     resolver: zodResolver(appointmentFormSchema),
   });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
   const saveAppointments = useSaveAppointments();
-  const [errorCode, setErrorCode] = useState<string>();
+  const [isStorageFull, setIsStorageFull] = useState(false);
   // A second tap can arrive while the screen is still sliding out.
   const isSavedRef = useRef(false);
 
@@ -82,14 +82,14 @@ export function AppointmentEditorScreen({
     }
     const eligibleWorkers = selectEligibleWorkers(members, casesById.get(values.caseId));
     if (eligibleWorkers.every(({ id }) => id !== values.workerId)) {
-      setErrorCode('worker_not_assigned');
+      form.setError('workerId', { message: 'worker_not_assigned' });
       return;
     }
     const appointments = buildAppointments(values, appointment);
     try {
       saveAppointments(appointments);
     } catch {
-      setErrorCode('storage_full');
+      setIsStorageFull(true);
       return;
     }
     isSavedRef.current = true;
@@ -108,7 +108,7 @@ export function AppointmentEditorScreen({
       <ScrollScreen
         footer={
           <>
-            <FieldError code={errorCode} />
+            {isStorageFull && <FieldError code="storage_full" />}
             <Button
               label={t('appointments.save')}
               onPress={() => void form.handleSubmit(submitAppointments)()}

@@ -16,6 +16,7 @@ import {
 } from '@/components/molecules';
 import { NoAccessPanel, QueryFallback } from '@/components/organisms';
 import { ListScreen, ScrollScreen } from '@/components/templates';
+import { selectEligibleWorkers } from '@/domain/appointmentForm';
 import { hasStarted } from '@/domain/appointments';
 import { toLocalDate } from '@/domain/calendar';
 import { useCaseSchedule } from '@/hooks/appointments/useCaseSchedule';
@@ -36,7 +37,7 @@ export function CaseAppointmentsScreen({
 }: ScreenProps<'CaseAppointments'>): ReactNode {
   const { caseId } = route.params;
   const { t } = useTranslation();
-  const { casesById, isManager, membersById } = useWorkingSet();
+  const { casesById, isManager, members, membersById } = useWorkingSet();
   const { appointments, query } = useCaseSchedule(caseId);
   const { entries } = useCaseEntries(caseId);
   const refresh = useRefresh();
@@ -79,7 +80,12 @@ export function CaseAppointmentsScreen({
           <Button
             icon={Plus}
             label={t('appointments.plan')}
-            onPress={() => navigation.navigate('AppointmentEditor', { caseId })}
+            onPress={() =>
+              navigation.navigate('AppointmentEditor', {
+                caseId,
+                workerId: selectEligibleWorkers(members, caseFile)[0]?.id,
+              })
+            }
           />
         )
       }

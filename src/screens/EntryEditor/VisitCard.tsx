@@ -38,10 +38,15 @@ export function VisitCard(): ReactNode {
           <Avatar name={caseName} />
           <Column gap={2} grow>
             <Typography variant="strong">{caseName}</Typography>
-            <Typography
-              color="muted"
-              variant="caption"
-            >{`${formatDate(date, 'weekdayShort')} · ${formatTimeRange(startTime, durationMinutes)}`}</Typography>
+            <Row gap={0} wrap>
+              <Typography
+                color="muted"
+                variant="caption"
+              >{`${formatDate(date, 'weekdayShort')} · `}</Typography>
+              <Typography color="muted" variant="caption">
+                {formatTimeRange(startTime, durationMinutes)}
+              </Typography>
+            </Row>
           </Column>
           <Button label={t('common.change')} onPress={() => setIsExpanded(true)} variant="text" />
         </Row>
