@@ -29,8 +29,8 @@ function subtractItems<Item extends ListItem>(items: Item[], excludedItems: Item
 /** An item that both sides edited appears twice, which the form reports as an error. */
 function mergeItems<Item extends ListItem>(base: Item[], local: Item[], remote: Item[]): Item[] {
   return [
-    ...subtractItems(local, subtractItems(base, remote)),
-    ...subtractItems(remote, [...base, ...local]),
+    ...subtractItems(remote, subtractItems(base, local)),
+    ...subtractItems(local, [...base, ...remote]),
   ];
 }
 

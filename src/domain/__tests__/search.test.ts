@@ -1,4 +1,4 @@
-import { buildSearchKey, buildSearchPredicate } from '../search';
+import { buildSearchKey, buildSearchPredicate, createSearch } from '../search';
 
 it.each([
   ['muller', 'Müller'],
@@ -14,4 +14,14 @@ it.each([
 
 it('requires every word of the query', () => {
   expect(buildSearchPredicate('familie müller')(buildSearchKey('Familie Nowak'))).toBe(false);
+});
+
+it('builds the search key of an item once for all queries', () => {
+  const getText = jest.fn((name: string) => name);
+  const searchNames = createSearch(['Müller', 'Nowak'], getText);
+
+  const results = ['', 'm', 'no'].map((query) => searchNames(query));
+
+  expect(results).toEqual([['Müller', 'Nowak'], ['Müller'], ['Nowak']]);
+  expect(getText).toHaveBeenCalledTimes(2);
 });
