@@ -14,7 +14,9 @@ test.beforeEach(async ({ phone, provider }) => {
   await phone.signIn(provider.manager);
 });
 
-test('check 4: a new case with two approval periods is listed and shows the current grant', async ({ phone }) => {
+test('check 4: a new case with two approval periods is listed and shows the current grant', async ({
+  phone,
+}) => {
   const { page } = phone;
   await phone.openTab('Cases');
   await phone.pressButton('New case');
@@ -40,7 +42,11 @@ test('check 4: a new case with two approval periods is listed and shows the curr
   await expect(phone.getButton(/Familie Yılmaz/)).toBeVisible();
 });
 
-test('check 7: an archived case leaves the worker’s list and is in the managers’ archive', async ({ phone, phoneFactory, provider }) => {
+test('check 7: an archived case leaves the worker’s list and is in the managers’ archive', async ({
+  phone,
+  phoneFactory,
+  provider,
+}) => {
   const workerPhone = await phoneFactory();
   await workerPhone.signIn(provider.worker);
   await workerPhone.openTab('Cases');
@@ -61,7 +67,11 @@ test('check 7: an archived case leaves the worker’s list and is in the manager
   await expect(workerPhone.getButton('Archive')).toHaveCount(0);
 });
 
-test('check 8: opening a case adds the user and the time to its access log', async ({ phone, phoneFactory, provider }) => {
+test('check 8: opening a case adds the user and the time to its access log', async ({
+  phone,
+  phoneFactory,
+  provider,
+}) => {
   const workerPhone = await phoneFactory();
   await workerPhone.signIn(provider.worker);
   await workerPhone.openCase();
@@ -72,5 +82,7 @@ test('check 8: opening a case adds the user and the time to its access log', asy
 
   await chooseCaseAction(phone, 'Access log');
 
-  await expect(phone.page.getByRole('group').filter({ hasText: `Lena BrandtOpened${expectedTime}` })).toBeVisible();
+  await expect(
+    phone.page.getByRole('group').filter({ hasText: `Lena BrandtOpened${expectedTime}` }),
+  ).toBeVisible();
 });

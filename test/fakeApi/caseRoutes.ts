@@ -15,18 +15,27 @@ function updateCase(request: FakeRequest, changes: Partial<CaseFile>) {
 
 function readContent({ body }: FakeRequest) {
   const content: Partial<CaseFile> = body;
-  return { ...content, goals: content.goals.map((goal) => ({ achieved: false, id: generateUuid(), ...goal })) };
+  return {
+    ...content,
+    goals: content.goals.map((goal) => ({ achieved: false, id: generateUuid(), ...goal })),
+  };
 }
 
 const caseRoutes: Record<string, RouteHandler> = {
-  'GET /welfare-offices': () => ({ items: [{ address: null, email: null, id: 'welfare-office', name: 'Jugendamt Nord' }] }),
+  'GET /welfare-offices': () => ({
+    items: [{ address: null, email: null, id: 'welfare-office', name: 'Jugendamt Nord' }],
+  }),
   'PATCH /cases/{id}/goals/{goalId}'(request) {
     const [caseId, goalId] = request.pathIds;
     const { goals } = authorizeCase(request, caseId);
-    return updateCase(request, { goals: goals.map((goal) => (goal.id === goalId ? { ...goal, ...request.body } : goal)) });
+    return updateCase(request, {
+      goals: goals.map((goal) => (goal.id === goalId ? { ...goal, ...request.body } : goal)),
+    });
   },
   'POST /archive/search': ({ body, database }) => ({
-    items: [...database.cases.values()].filter(({ name, status }) => status === 'archived' && name.includes(body.search)),
+    items: [...database.cases.values()].filter(
+      ({ name, status }) => status === 'archived' && name.includes(body.search),
+    ),
     nextCursor: null,
   }),
   'POST /cases'(request) {
@@ -34,7 +43,8 @@ const caseRoutes: Record<string, RouteHandler> = {
     request.database.cases.set(caseFile.id, caseFile);
     return caseFile;
   },
-  'POST /cases/{id}/archive': (request) => updateCase(request, { closedAt: NOW, status: 'archived' }),
+  'POST /cases/{id}/archive': (request) =>
+    updateCase(request, { closedAt: NOW, status: 'archived' }),
   'POST /cases/{id}/close': (request) => updateCase(request, { closedAt: NOW, status: 'closed' }),
   'POST /cases/{id}/reopen': (request) => updateCase(request, { closedAt: null, status: 'active' }),
   'POST /cases/{id}/restore': (request) => updateCase(request, { status: 'closed' }),

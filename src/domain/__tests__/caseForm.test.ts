@@ -1,19 +1,36 @@
 import { buildNextPeriod, caseFormSchema } from '../caseForm';
 
-const PERIOD = { endDate: '2027-06-30', grantedMinutesPerMonth: '19,5', rateCents: '62,50 €', startDate: '2027-01-01' };
+const PERIOD = {
+  endDate: '2027-06-30',
+  grantedMinutesPerMonth: '19,5',
+  rateCents: '62,50 €',
+  startDate: '2027-01-01',
+};
 
 function parseForm(fields = {}) {
   return caseFormSchema.safeParse({
-    approvalPeriods: [PERIOD], assignedWorkerIds: [], caseLeadId: 'worker', clientRef: 'N-1', goals: [], helpType: 'sgb8_31', name: 'Familie Nowak', welfareOfficeId: 'office', ...fields,
+    approvalPeriods: [PERIOD],
+    assignedWorkerIds: [],
+    caseLeadId: 'worker',
+    clientRef: 'N-1',
+    goals: [],
+    helpType: 'sgb8_31',
+    name: 'Familie Nowak',
+    welfareOfficeId: 'office',
+    ...fields,
   });
 }
 
 it('converts typed hours and rates', () => {
-  expect(parseForm().data.approvalPeriods).toMatchObject([{ grantedMinutesPerMonth: 1170, rateCents: 6250 }]);
+  expect(parseForm().data.approvalPeriods).toMatchObject([
+    { grantedMinutesPerMonth: 1170, rateCents: 6250 },
+  ]);
 });
 
 it('drops blank goal lines', () => {
-  expect(parseForm({ goals: [{ text: ' ' }, { text: ' School ' }] }).data.goals).toEqual([{ text: 'School' }]);
+  expect(parseForm({ goals: [{ text: ' ' }, { text: ' School ' }] }).data.goals).toEqual([
+    { text: 'School' },
+  ]);
 });
 
 it.each([
@@ -28,7 +45,10 @@ it.each([
 });
 
 it('refuses two wordings of one goal', () => {
-  const goals = [{ id: 'goal', text: 'School' }, { id: 'goal', text: 'School daily' }];
+  const goals = [
+    { id: 'goal', text: 'School' },
+    { id: 'goal', text: 'School daily' },
+  ];
 
   expect(parseForm({ goals }).error.issues).toMatchObject([{ message: 'goal_repeated' }]);
 });

@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, ListRow, LoadingCards, Notice } from '@/components/molecules';
-import { hasStarted } from '@/domain/appointments';
+import { hasStarted, needsDocumentation } from '@/domain/appointments';
 import { useCaseAppointments } from '@/hooks/appointments/useCaseAppointments';
 import { useNow } from '@/hooks/device/useNow';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
@@ -44,7 +44,7 @@ export function OpenVisitCheck({ caseId, children, workerIds }: Props): ReactNod
   }
 
   const openVisits = query.data.items
-    .filter((visit) => !visit.documented && !visit.cancellation && hasStarted(visit, now))
+    .filter((visit) => needsDocumentation(visit) && hasStarted(visit, now))
     .filter(({ workerId }) => !workerIds || workerIds.includes(workerId));
   return (
     <>

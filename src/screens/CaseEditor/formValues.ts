@@ -2,8 +2,7 @@ import type { Control } from 'react-hook-form';
 
 import type { CaseContent, CaseFormValues } from '@/domain/caseForm';
 
-import { i18n } from '@/i18n';
-import { formatHourCount } from '@/i18n/format';
+import { formatDecimal, formatHourCount } from '@/i18n/format';
 
 export type CaseFormControl = Control<CaseFormValues, unknown, CaseContent>;
 
@@ -14,10 +13,7 @@ export function buildFormValues(content: CaseContent): CaseFormValues {
     approvalPeriods: content.approvalPeriods.map((period) => ({
       ...period,
       grantedMinutesPerMonth: formatHourCount(period.grantedMinutesPerMonth).replace(':00', ''),
-      rateCents: (period.rateCents / 100).toLocaleString(i18n.language, {
-        minimumFractionDigits: 2,
-        useGrouping: false,
-      }),
+      rateCents: formatDecimal(period.rateCents / 100),
     })),
   };
 }

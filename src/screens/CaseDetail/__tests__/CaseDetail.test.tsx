@@ -26,7 +26,10 @@ async function showNovember(user: User) {
 }
 
 it('shows the hours of a month that the snapshot omits', async () => {
-  const { user } = await renderCaseDetail({ cases: [buildCase({ usedMinutesByMonth: { '2026-11': 1110 } })], snapshotFields: { cases: [buildCase()] } });
+  const { user } = await renderCaseDetail({
+    cases: [buildCase({ usedMinutesByMonth: { '2026-11': 1110 } })],
+    snapshotFields: { cases: [buildCase()] },
+  });
 
   await showNovember(user);
 
@@ -43,7 +46,9 @@ it('shows no total offline for a month that is not cached', async () => {
 });
 
 it('warns that the approval ends soon', async () => {
-  await renderCaseDetail({ cases: [buildCase({ approvalPeriods: [buildApprovalPeriod({ endDate: '2027-01-31' })] })] });
+  await renderCaseDetail({
+    cases: [buildCase({ approvalPeriods: [buildApprovalPeriod({ endDate: '2027-01-31' })] })],
+  });
 
   expect(screen.getByText('The approval ends on 31 Jan 2027.')).toBeOnTheScreen();
 });
@@ -58,10 +63,15 @@ it('says offline that older entries are missing', async () => {
 it('retries an older page that failed to load', async () => {
   const { api, user } = await renderCases();
   const getOlderPage = jest.fn().mockRejectedValue(new Refusal(503, 'unavailable'));
-  api.setRoute('GET /cases/{id}/entries', ({ query }) => (query.cursor ? getOlderPage() : { items: [buildEntry()], nextCursor: 'older' }));
+  api.setRoute('GET /cases/{id}/entries', ({ query }) =>
+    query.cursor ? getOlderPage() : { items: [buildEntry()], nextCursor: 'older' },
+  );
   await pressButton(user, /Familie Nowak/);
   await advanceTime(2000);
-  getOlderPage.mockResolvedValue({ items: [buildEntry({ text: 'First visit' })], nextCursor: null });
+  getOlderPage.mockResolvedValue({
+    items: [buildEntry({ text: 'First visit' })],
+    nextCursor: null,
+  });
 
   await pressButton(user, 'Try again');
 
@@ -80,7 +90,10 @@ it('returns to the entries after a save from another segment', async () => {
 });
 
 it('lists only the linked entries under a goal', async () => {
-  const { user } = await renderCaseDetail({ cases: [buildCase({ goals: [GOAL] })], entries: [buildEntry({ goalId: GOAL.id, text: 'Linked' }), buildEntry({ text: 'Unlinked' })] });
+  const { user } = await renderCaseDetail({
+    cases: [buildCase({ goals: [GOAL] })],
+    entries: [buildEntry({ goalId: GOAL.id, text: 'Linked' }), buildEntry({ text: 'Unlinked' })],
+  });
 
   await openGoal(user);
 
@@ -89,7 +102,9 @@ it('lists only the linked entries under a goal', async () => {
 });
 
 it('lets the case lead mark a goal as achieved', async () => {
-  const { user } = await renderCaseDetail({ cases: [buildCase({ caseLeadId: WORKER.id, goals: [GOAL] })] });
+  const { user } = await renderCaseDetail({
+    cases: [buildCase({ caseLeadId: WORKER.id, goals: [GOAL] })],
+  });
   await openGoal(user);
 
   await user.press(screen.getByRole('switch', { name: 'Achieved' }));
@@ -108,7 +123,9 @@ it('shows another worker the goal’s state without a switch', async () => {
 });
 
 it('answers a worker’s link to an archived case with "No access" after the unlock', async () => {
-  const { api, phone } = await renderApp({ cases: [buildCase({ closedAt: NOW, status: 'archived' })] });
+  const { api, phone } = await renderApp({
+    cases: [buildCase({ closedAt: NOW, status: 'archived' })],
+  });
   await runAndSettle(() => phone.setAppStatus('background'));
   await runAndSettle(() => phone.openLink(`fallnah://cases/${CASE_ID}`));
   expect(api.requestLines).not.toContain(`GET /cases/${CASE_ID}`);

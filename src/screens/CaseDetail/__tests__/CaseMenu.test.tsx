@@ -11,20 +11,23 @@ it('is not offered to a worker', async () => {
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
 });
 
-it.each(['Close case', 'Archive case'])('names the undocumented visits before "%s"', async (action) => {
-  const appointments = [
-    buildAppointment({ workerId: OTHER_WORKER.id }),
-    buildAppointment({ cancellation: 'cancelled' }),
-    buildAppointment({ end: '2027-01-15T11:00:00Z', start: '2027-01-15T10:00:00Z' }),
-  ];
-  const { user } = await renderCaseDetail({ appointments, signedInAs: MANAGER });
+it.each(['Close case', 'Archive case'])(
+  'names the undocumented visits before "%s"',
+  async (action) => {
+    const appointments = [
+      buildAppointment({ workerId: OTHER_WORKER.id }),
+      buildAppointment({ cancellation: 'cancelled' }),
+      buildAppointment({ end: '2027-01-15T11:00:00Z', start: '2027-01-15T10:00:00Z' }),
+    ];
+    const { user } = await renderCaseDetail({ appointments, signedInAs: MANAGER });
 
-  await chooseCaseAction(user, action);
+    await chooseCaseAction(user, action);
 
-  expect(screen.getByText(/^One visit is still undocumented/)).toBeOnTheScreen();
-  expect(screen.getByText('Today, 11:00')).toBeOnTheScreen();
-  expect(screen.getByText('Tarek Haddad')).toBeOnTheScreen();
-});
+    expect(screen.getByText(/^One visit is still undocumented/)).toBeOnTheScreen();
+    expect(screen.getByText('Today, 11:00')).toBeOnTheScreen();
+    expect(screen.getByText('Tarek Haddad')).toBeOnTheScreen();
+  },
+);
 
 it('does not offer closing while the visits cannot be checked', async () => {
   const { api, user } = await renderCaseDetail({ signedInAs: MANAGER });
@@ -72,8 +75,17 @@ it('shows an archived case as read-only', async () => {
 
 it('keeps syncs in the access log behind a filter', async () => {
   const { api, user } = await renderCaseDetail({ signedInAs: MANAGER });
-  const sync = { action: 'sync', at: '2027-01-14T08:00:00Z', displayName: 'Lena Brandt', id: 'access', receivedAt: null };
-  api.setRoute('GET /cases/{id}/access-log', ({ query }) => ({ items: query.includeSync ? [sync] : [], nextCursor: null }));
+  const sync = {
+    action: 'sync',
+    at: '2027-01-14T08:00:00Z',
+    displayName: 'Lena Brandt',
+    id: 'access',
+    receivedAt: null,
+  };
+  api.setRoute('GET /cases/{id}/access-log', ({ query }) => ({
+    items: query.includeSync ? [sync] : [],
+    nextCursor: null,
+  }));
   await chooseCaseAction(user, 'Access log');
   expect(screen.queryByText('Synced to phone')).toBeNull();
 

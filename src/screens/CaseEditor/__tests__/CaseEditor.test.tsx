@@ -3,7 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pickDateTime, pressButton, type User } from '@test/actions';
 import { chooseCaseAction, renderCaseDetail, renderCases } from '@test/caseActions';
-import { buildAppointment, buildCase, CASE_ID, MANAGER, OTHER_WORKER, WORKER } from '@test/factories';
+import {
+  buildAppointment,
+  buildCase,
+  CASE_ID,
+  MANAGER,
+  OTHER_WORKER,
+  WORKER,
+} from '@test/factories';
 import { runAndSettle } from '@test/renderApp';
 
 async function openEditor(options = {}) {
@@ -86,13 +93,18 @@ it('clears an overlap error when the other period is shortened', async () => {
   expect(screen.getByText(/belongs to another period/)).toBeOnTheScreen();
 
   await pressButton(user, 'End date: 30 Jun 2027');
-  await runAndSettle(() => fireEvent.changeText(screen.getByTestId('date-time-picker'), '2027-05-31'));
+  await runAndSettle(() =>
+    fireEvent.changeText(screen.getByTestId('date-time-picker'), '2027-05-31'),
+  );
 
   expect(screen.queryByText(/belongs to another period/)).toBeNull();
 });
 
 it('keeps the id of a goal when the goal above it is removed', async () => {
-  const goals = [{ achieved: false, id: 'school', text: 'School' }, { achieved: false, id: 'sport', text: 'Sport' }];
+  const goals = [
+    { achieved: false, id: 'school', text: 'School' },
+    { achieved: false, id: 'sport', text: 'Sport' },
+  ];
   const { api, user } = await openEditor({ cases: [buildCase({ goals })] });
 
   await pressButton(user, 'Remove goal 1');
@@ -102,7 +114,9 @@ it('keeps the id of a goal when the goal above it is removed', async () => {
 });
 
 it('names only the removed worker’s undocumented visits before unassigning', async () => {
-  const { api, user } = await openEditor({ appointments: [buildAppointment(), buildAppointment({ workerId: OTHER_WORKER.id })] });
+  const { api, user } = await openEditor({
+    appointments: [buildAppointment(), buildAppointment({ workerId: OTHER_WORKER.id })],
+  });
   await pressButton(user, /^Assigned workers/);
   await user.press(screen.getByRole('checkbox', { name: /Tarek Haddad/ }));
   await pressButton(user, 'Done');
@@ -121,10 +135,16 @@ it('shows a colleague’s change and saves it together with the own one', async 
   await pressButton(user, 'Combine changes');
   await pressButton(user, 'Save case');
 
-  expect(api.database.cases.get(CASE_ID)).toMatchObject({ clientRef: 'N-99', name: 'Familie Nowak-Lenz' });
+  expect(api.database.cases.get(CASE_ID)).toMatchObject({
+    clientRef: 'N-99',
+    name: 'Familie Nowak-Lenz',
+  });
 });
 
-it.each([['Keep mine', 'Familie Nowak-Lenz'], ['Keep saved', 'Familie Novak']])('waits for "%s" where both changed the name', async (choice, expectedName) => {
+it.each([
+  ['Keep mine', 'Familie Nowak-Lenz'],
+  ['Keep saved', 'Familie Novak'],
+])('waits for "%s" where both changed the name', async (choice, expectedName) => {
   const { api, user } = await saveAfterColleague({ name: 'Familie Novak' });
   expect(screen.getByRole('button', { name: 'Combine changes' })).toBeDisabled();
 

@@ -17,14 +17,20 @@ jest.mock('@react-native-picker/picker', () => {
 });
 
 function Form() {
-  const { control } = useForm<CaseFormValues, unknown, CaseContent>({ defaultValues: BLANK_CASE_VALUES });
+  const { control } = useForm<CaseFormValues, unknown, CaseContent>({
+    defaultValues: BLANK_CASE_VALUES,
+  });
   return <HelpTypeField control={control} />;
 }
 
 it('unmounts the Android picker, and with it its dialog, when the app locks', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const phone = createFakePhone(new FakeApi());
-  render(<DeviceContext value={phone.device}><Form /></DeviceContext>);
+  render(
+    <DeviceContext value={phone.device}>
+      <Form />
+    </DeviceContext>,
+  );
   expect(screen.getByLabelText('Type of help')).toBeOnTheScreen();
 
   await runAndSettle(() => phone.setAppStatus('background'));
