@@ -1,3 +1,4 @@
+import datetime as dt
 from hashlib import sha256
 from pathlib import Path
 from uuid import UUID
@@ -35,7 +36,9 @@ async def sign_record(
     # The case lock serialises signatures, so a concurrent retry finds the first request's row.
     await lock_case(session, case)
     if await session.get(ServiceRecord, request.id) is None:
-        await create_record(session, case, request, signature_png, media_directory)
+        await create_record(
+            session, case, request, signature_png, media_directory, signed_at=get_current_instant()
+        )
     service_month = await get_service_month(session, case, request.month)
     for record in service_month.records:
         if record.id == request.id and set(record.entry_ids) == set(request.entry_versions):
@@ -49,6 +52,8 @@ async def create_record(
     request: ServiceRecordRequest,
     signature_png: bytes,
     media_directory: Path,
+    *,
+    signed_at: dt.datetime,
 ) -> None:
     service_month = await lock_unsigned_entries(session, case, request)
     case_details = await get_case(session, case)
@@ -61,7 +66,7 @@ async def create_record(
         service_month=service_month,
         signer_name=request.signer_name,
         signature_png=signature_png,
-        signed_at=get_current_instant(),
+        signed_at=signed_at,
     )
     session.add(
         await run_in_threadpool(store_record_files, media_directory, content, case.caller.id)
