@@ -16,6 +16,8 @@ export const files: typeof en.files = {
   emptyTitle: 'Keine Anhänge',
   errors: {
     file_empty: 'Diese Datei ist leer. Bitte wähle eine andere.',
+    file_entry_missing:
+      'Den Eintrag dazu gibt es nicht mehr. Teile die Datei, um sie zu behalten, oder verwirf sie.',
     file_missing: 'Die Datei ist nicht mehr auf diesem Handy. Verwirf sie und füge sie neu hinzu.',
     file_storage_full:
       'Der Speicher deines Handys ist voll. Schaffe Platz und füge die Datei neu hinzu.',
@@ -40,7 +42,7 @@ export const files: typeof en.files = {
   showOlder: 'Ältere Anhänge anzeigen',
   sourceHints: {
     camera: 'Landet nicht in deiner Galerie',
-    document: 'PDF, Office oder Text, bis 15 MB',
+    document: 'PDF, Office oder Text, bis 15\u00A0MB',
     library: 'Wird ohne Standortdaten abgelegt',
   },
   sources: { camera: 'Foto aufnehmen', document: 'Dokument wählen', library: 'Foto wählen' },

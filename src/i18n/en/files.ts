@@ -14,6 +14,7 @@ export const files = {
   emptyTitle: 'No attachments',
   errors: {
     file_empty: 'This file is empty. Please choose another one.',
+    file_entry_missing: 'Its entry no longer exists. Share the file to keep it, or discard it.',
     file_missing: 'The file is no longer on this phone. Discard it and add it again.',
     file_storage_full: 'Your phone’s storage is full. Free up some space and add the file again.',
     file_too_large: 'This file is larger than 15 MB. Please choose a smaller one.',
@@ -36,7 +37,7 @@ export const files = {
   showOlder: 'Show older attachments',
   sourceHints: {
     camera: 'Not saved to your photo library',
-    document: 'PDF, Office or text, up to 15 MB',
+    document: 'PDF, Office or text, up to 15\u00A0MB',
     library: 'Filed without location data',
   },
   sources: { camera: 'Take a photo', document: 'Choose a document', library: 'Choose a photo' },

@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: 16,
   },
-  heading: { marginBottom: -6, marginTop: -8 },
+  heading: { marginTop: -4 },
   pad: { borderRadius: metrics.radius, borderWidth: 1, overflow: 'hidden' },
 });

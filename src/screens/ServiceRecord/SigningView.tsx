@@ -1,10 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { UseQueryResult } from '@tanstack/react-query';
 
 import { Row, Typography } from '@/components/atoms';
 import { Notice, StackHeader, StatePanel } from '@/components/molecules';

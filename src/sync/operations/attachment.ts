@@ -1,7 +1,11 @@
-import type { Device, FileContent } from '@/device/types';
+import type { QueryClient } from '@tanstack/react-query';
 
+import type { Device, FileContent } from '@/device/types';
+import type { Snapshot } from '@/domain/types';
+
+import { queryKeys } from '@/data/queryKeys';
 import { postAttachment } from '@/data/services/attachments';
-import { RequestError } from '@/domain/errors';
+import { getErrorCode, RequestError } from '@/domain/errors';
 
 import type { OperationHandler } from './types';
 
@@ -33,17 +37,31 @@ export async function readQueuedFile(
   return { base64, contentType, fileName };
 }
 
+/** An attachment follows its entry, which can move to another case while the file is queued. */
+function resolveCaseId({ caseId, entryId }: AttachmentOperation, queryClient: QueryClient): string {
+  const snapshot = queryClient.getQueryData<Snapshot>(queryKeys.snapshot());
+  return snapshot?.entries.find((entry) => entry.id === entryId)?.caseId ?? caseId;
+}
+
+/** The message for invalid_reference names appointments and goals. For a file it is the entry. */
+function rethrowUploadError(error: unknown): never {
+  throw getErrorCode(error) === 'invalid_reference'
+    ? new RequestError('file_entry_missing', 422)
+    : error;
+}
+
 export const attachmentHandler: OperationHandler<AttachmentOperation> = {
   dependsOn: ({ entryId }, { operation }) =>
     operation.kind === 'entry' && operation.entry.id === entryId,
   queue: 'files',
   releaseResources: ({ id }, device) => void device.encryptedFiles.deleteFile(id),
   async send(operation, { api, device, queryClient }) {
-    const { caption, caseId, entryId, id } = operation;
+    const { caption, entryId, id } = operation;
+    const caseId = resolveCaseId(operation, queryClient);
     const attachment = await trackUpload(id, async (reportProgress) => {
       const file = device.createFormFile(await readQueuedFile(operation, device));
       return postAttachment(api, { caption, caseId, entryId, file, id }, reportProgress);
-    });
+    }).catch(rethrowUploadError);
     await addCachedAttachment(queryClient, attachment);
   },
 };
