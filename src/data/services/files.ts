@@ -31,7 +31,7 @@ export function buildFormData(fields: Record<string, unknown>): FormData {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== null) {
-      formData.append(name, value as Blob | string);
+      formData.append(name, value);
     }
   }
   return formData;

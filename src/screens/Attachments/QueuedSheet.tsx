@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
+
 import { zodResolver } from '@hookform/resolvers/zod';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
