@@ -22,7 +22,7 @@ export function CreateInvoicesButton({ disabled, month, onCreated, variant }: Pr
 
   function confirmLines(lines: BillingLine[]): Promise<boolean> {
     const draftCount = lines.filter((line) => line.missingDetails.length > 0).length;
-    const sentences = [
+    const paragraphs = [
       t('billing.create.total', {
         amount: formatMoney(sumAmountCents(lines)),
         month: formatDate(month, 'monthYear'),
@@ -32,7 +32,7 @@ export function CreateInvoicesButton({ disabled, month, onCreated, variant }: Pr
     ];
     return confirm({
       confirmLabel: t('billing.create.confirm', { count: lines.length }),
-      message: sentences.filter(Boolean).join(' '),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       title: t('billing.create.title', { count: lines.length }),
     });
   }
