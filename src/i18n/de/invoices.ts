@@ -72,7 +72,6 @@ export const invoices: typeof en.invoices = {
     cancellation: 'Stornorechnung',
     invoice: 'Rechnung',
   },
-  loadMore: 'Ältere Rechnungen laden',
   openCount_one: 'Offen aus {{count}} Rechnung',
   openCount_other: 'Offen aus {{count}} Rechnungen',
   openTitle: 'Offene Rechnungen',

@@ -67,7 +67,6 @@ export const invoices = {
     cancellation: 'Cancellation',
     invoice: 'Invoice',
   },
-  loadMore: 'Load older invoices',
   openCount_one: 'Open on {{count}} invoice',
   openCount_other: 'Open on {{count}} invoices',
   openTitle: 'Open invoices',

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import type { InvoiceListQuery } from '@/hooks/billing/useInvoices';
 
-import { Button } from '@/components/atoms';
 import { CardSegment } from '@/components/molecules';
-import { InvoiceRow, QueryFallback } from '@/components/organisms';
+import { InvoiceRow, loadNextPage, PagingFooter, QueryFallback } from '@/components/organisms';
 import { ListScreen } from '@/components/templates';
 import { useRefresh } from '@/hooks/sync/useRefresh';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -26,16 +23,9 @@ export function InvoiceListScreen({
   query,
   showsMonth,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const refresh = useRefresh();
   const invoices = query.data?.items ?? [];
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <ListScreen
@@ -45,17 +35,8 @@ export function InvoiceListScreen({
       }
       header={header}
       keyExtractor={(invoice) => invoice.id}
-      listFooter={
-        query.hasNextPage && (
-          <Button
-            label={t('invoices.loadMore')}
-            loading={query.isFetching}
-            onPress={loadNextPage}
-            variant="text"
-          />
-        )
-      }
-      onEndReached={loadNextPage}
+      listFooter={query.hasNextPage && <PagingFooter query={query} />}
+      onEndReached={() => loadNextPage(query)}
       refresh={refresh}
       renderItem={({ index, item }) => (
         <CardSegment index={index} rowCount={invoices.length}>

@@ -8,25 +8,22 @@ import type { Invoice } from '@/domain/billing';
 import type { Schemas } from '@/domain/types';
 import type { ScreenProps } from '@/navigation/types';
 
-import { AmountCard, FormTextField, Notice, StackHeader } from '@/components/molecules';
-import { announceSuccess, MutationButton } from '@/components/organisms';
-import { ScrollScreen } from '@/components/templates';
+import { FormTextField, Notice } from '@/components/molecules';
+import { announceSuccess } from '@/components/organisms';
 import { useConfirm } from '@/context/overlay';
 import { cancellationFormSchema } from '@/domain/billingForms';
 import { useCancelInvoice } from '@/hooks/billing/useInvoices';
-import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { formatMoney } from '@/i18n/format';
 import { useDiscardGuard } from '@/navigation/useDiscardGuard';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
+import { InvoiceFormScreen } from '../InvoiceDetail/InvoiceFormScreen';
 import { InvoiceLoader } from '../InvoiceDetail/InvoiceLoader';
-import { formatInvoiceTitle } from '../InvoiceDetail/invoiceTitle';
 
 function CancellationForm({ invoice }: { invoice: Invoice }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const navigation = useStackNavigation();
-  const isConnected = useIsConnected();
   const cancelInvoice = useCancelInvoice(invoice.id);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { reason: '' },
@@ -54,21 +51,13 @@ function CancellationForm({ invoice }: { invoice: Invoice }): ReactNode {
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <MutationButton
-          isConnected={isConnected}
-          label={t('invoices.cancel.action')}
-          mutation={cancelInvoice}
-          onPress={() => void handleSubmit(submitCancellation)()}
-        />
-      }
-      header={<StackHeader title={t('invoices.cancel.action')} />}
+    <InvoiceFormScreen
+      invoice={invoice}
+      mutation={cancelInvoice}
+      onSubmit={() => void handleSubmit(submitCancellation)()}
+      submitLabel={t('invoices.cancel.action')}
+      title={t('invoices.cancel.action')}
     >
-      <AmountCard
-        amountCents={invoice.amountCents}
-        caption={`${formatInvoiceTitle(invoice)} · ${invoice.caseName}`}
-      />
       <FormTextField
         control={control}
         hint={t('invoices.cancel.reasonHint')}
@@ -77,7 +66,7 @@ function CancellationForm({ invoice }: { invoice: Invoice }): ReactNode {
         name="reason"
       />
       <Notice message={t('invoices.cancel.effect')} />
-    </ScrollScreen>
+    </InvoiceFormScreen>
   );
 }
 

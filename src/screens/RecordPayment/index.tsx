@@ -6,27 +6,24 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { ScreenProps } from '@/navigation/types';
 
-import { AmountCard, DateTimeField, FormTextField, StackHeader } from '@/components/molecules';
-import { announceSuccess, MutationButton } from '@/components/organisms';
-import { ScrollScreen } from '@/components/templates';
+import { DateTimeField, FormTextField } from '@/components/molecules';
+import { announceSuccess } from '@/components/organisms';
 import { useConfirm } from '@/context/overlay';
 import { calculateExcessCents, type InvoiceDetail } from '@/domain/billing';
 import { type PaymentFormOutput, paymentFormSchema } from '@/domain/billingForms';
 import { getCurrentDate } from '@/domain/calendar';
 import { useRecordPayment } from '@/hooks/billing/useInvoices';
-import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { formatDecimal, formatMoney } from '@/i18n/format';
 import { useDiscardGuard } from '@/navigation/useDiscardGuard';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
+import { InvoiceFormScreen } from '../InvoiceDetail/InvoiceFormScreen';
 import { InvoiceLoader } from '../InvoiceDetail/InvoiceLoader';
-import { formatInvoiceTitle } from '../InvoiceDetail/invoiceTitle';
 
 function PaymentForm({ invoice }: { invoice: InvoiceDetail }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const navigation = useStackNavigation();
-  const isConnected = useIsConnected();
   const recordPayment = useRecordPayment(invoice.id);
   // Every attempt of this form sends the same id, so the server counts the payment once.
   const [paymentId] = useState(() => generateUuid());
@@ -66,21 +63,13 @@ function PaymentForm({ invoice }: { invoice: InvoiceDetail }): ReactNode {
   }
 
   return (
-    <ScrollScreen
-      footer={
-        <MutationButton
-          isConnected={isConnected}
-          label={t('invoices.payment.save')}
-          mutation={recordPayment}
-          onPress={() => void handleSubmit(submitPayment)()}
-        />
-      }
-      header={<StackHeader title={t('invoices.payment.record')} />}
+    <InvoiceFormScreen
+      invoice={invoice}
+      mutation={recordPayment}
+      onSubmit={() => void handleSubmit(submitPayment)()}
+      submitLabel={t('invoices.payment.save')}
+      title={t('invoices.payment.record')}
     >
-      <AmountCard
-        amountCents={invoice.amountCents}
-        caption={`${formatInvoiceTitle(invoice)} · ${invoice.caseName}`}
-      />
       <FormTextField
         control={control}
         hint={t('invoices.amountOpen', { amount: formatMoney(invoice.openCents) })}
@@ -103,7 +92,7 @@ function PaymentForm({ invoice }: { invoice: InvoiceDetail }): ReactNode {
           />
         )}
       />
-    </ScrollScreen>
+    </InvoiceFormScreen>
   );
 }
 

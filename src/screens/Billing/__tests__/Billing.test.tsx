@@ -171,7 +171,7 @@ it('loads further pages of open invoices below the total of all pages', async ()
   await showInvoices(user);
   await pressButton(user, 'Show open');
 
-  await pressButton(user, 'Load older invoices');
+  await pressButton(user, 'Load more');
 
   expect(await screen.findByRole('button', { name: /2026-0090/ })).toBeOnTheScreen();
   expect(screen.getByText('€1,686.26')).toBeOnTheScreen();
