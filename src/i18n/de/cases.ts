@@ -1,35 +1,6 @@
 import type * as en from '../en';
 
 export const cases: typeof en.cases = {
-  approvedUntil: 'bewilligt bis {{date}}',
-  caseLead: 'Fallführung: {{name}}',
-  emptyHint: 'Fälle erscheinen hier, sobald deine Leitung dich zuordnet.',
-  emptyTitle: 'Keine Fälle zugeordnet',
-  entries: 'Einträge',
-  helpTypes: {
-    other: 'Sonstige Leistung',
-    sgb11_45a: 'Unterstützung im Alltag (§ 45a SGB XI)',
-    sgb8_16: 'Förderung der Erziehung in der Familie (§ 16)',
-    sgb8_18: 'Begleiteter Umgang (§ 18)',
-    sgb8_20: 'Betreuung in Notsituationen (§ 20)',
-    sgb8_27: 'Flexible Hilfe zur Erziehung (§ 27)',
-    sgb8_28: 'Erziehungsberatung (§ 28)',
-    sgb8_29: 'Soziale Gruppenarbeit (§ 29)',
-    sgb8_30: 'Erziehungsbeistand (§ 30)',
-    sgb8_31: 'Sozialpädagogische Familienhilfe (§ 31)',
-    sgb8_35: 'Intensive sozialpädagogische Einzelbetreuung (§ 35)',
-    sgb8_35a: 'Eingliederungshilfe (§ 35a)',
-    sgb8_41: 'Hilfe für junge Volljährige (§ 41)',
-    sgb8_41a: 'Nachbetreuung (§ 41a)',
-    sgb9_78: 'Assistenzleistungen (§ 78 SGB IX)',
-  },
-  hoursLeft: '{{hours}} übrig',
-  hoursOver: '{{hours}} darüber',
-  noApproval: 'Kein Bewilligungszeitraum in diesem Monat',
-  noEntriesHint: 'Mit dem ersten Eintrag beginnt die Dokumentation dieses Falls.',
-  noEntriesTitle: 'Noch keine Einträge',
-  usedHours: 'Geleistete Stunden',
-  usedOfGranted: '{{used}} von {{granted}}',
   accessLog: {
     actions: {
       edit: 'Bearbeitet',
@@ -52,6 +23,7 @@ export const cases: typeof en.cases = {
     missing: 'Noch keine Bewilligung. Ohne sie lassen sich keine Stunden abrechnen.',
     upcoming: 'Keine laufende Bewilligung. Die nächste beginnt am {{date}}.',
   },
+  approvedUntil: 'bewilligt bis {{date}}',
   archive: {
     closedOn: 'Beendet am {{date}}',
     emptyHint: 'Archiviere einen beendeten Fall über sein Menü. Hier sieht ihn nur die Leitung.',
@@ -61,6 +33,7 @@ export const cases: typeof en.cases = {
     title: 'Archiv',
   },
   attachments: 'Anhänge',
+  caseLead: 'Fallführung: {{name}}',
   create: 'Fall anlegen',
   editApprovals: 'Bewilligungen bearbeiten',
   editor: {
@@ -78,9 +51,12 @@ export const cases: typeof en.cases = {
     save: 'Fall speichern',
     saved: 'Fall gespeichert',
   },
+  emptyHint: 'Fälle erscheinen hier, sobald deine Leitung dich zuordnet.',
   emptyManagerHint:
     'Lege einen Fall an und ordne Fachkräfte zu, damit sie ihre Termine dokumentieren können.',
   emptyManagerTitle: 'Keine laufenden Fälle',
+  emptyTitle: 'Keine Fälle zugeordnet',
+  entries: 'Einträge',
   errors: {
     case_incomplete: 'Bitte prüfe die markierten Felder.',
     case_lead_required: 'Bitte wähle eine Fallführung.',
@@ -121,6 +97,25 @@ export const cases: typeof en.cases = {
     removedTitle: 'Dieses Ziel wurde entfernt',
   },
   goals: 'Ziele',
+  helpTypes: {
+    other: 'Sonstige Leistung',
+    sgb11_45a: 'Unterstützung im Alltag (§ 45a SGB XI)',
+    sgb8_16: 'Förderung der Erziehung in der Familie (§ 16)',
+    sgb8_18: 'Begleiteter Umgang (§ 18)',
+    sgb8_20: 'Betreuung in Notsituationen (§ 20)',
+    sgb8_27: 'Flexible Hilfe zur Erziehung (§ 27)',
+    sgb8_28: 'Erziehungsberatung (§ 28)',
+    sgb8_29: 'Soziale Gruppenarbeit (§ 29)',
+    sgb8_30: 'Erziehungsbeistand (§ 30)',
+    sgb8_31: 'Sozialpädagogische Familienhilfe (§ 31)',
+    sgb8_35: 'Intensive sozialpädagogische Einzelbetreuung (§ 35)',
+    sgb8_35a: 'Eingliederungshilfe (§ 35a)',
+    sgb8_41: 'Hilfe für junge Volljährige (§ 41)',
+    sgb8_41a: 'Nachbetreuung (§ 41a)',
+    sgb9_78: 'Assistenzleistungen (§ 78 SGB IX)',
+  },
+  hoursLeft: '{{hours}} übrig',
+  hoursOver: '{{hours}} darüber',
   merge: {
     action: 'Zusammenführen',
     applied: 'Die Änderungen sind zusammengeführt. Prüfe sie und speichere erneut.',
@@ -132,7 +127,10 @@ export const cases: typeof en.cases = {
     title: 'Der Fall wurde geändert',
     values: { local: 'Deine: {{value}}', remote: 'Gespeichert: {{value}}' },
   },
+  noApproval: 'Kein Bewilligungszeitraum in diesem Monat',
   noEntriesClosedHint: 'Dieser Fall ist beendet und nimmt keine neuen Einträge an.',
+  noEntriesHint: 'Mit dem ersten Eintrag beginnt die Dokumentation dieses Falls.',
+  noEntriesTitle: 'Noch keine Einträge',
   noMatchesHint: 'Kein Fall in dieser Liste hat diesen Namen oder dieses Aktenzeichen.',
   openVisits_one:
     'Bei einem Termin ist die Doku noch offen. Wartet der Eintrag auf einem Handy, wird er danach nicht mehr angenommen.',
@@ -189,4 +187,6 @@ export const cases: typeof en.cases = {
       'Du entfernst {{names}} aus diesem Fall. Entfernte Fachkräfte können ihn nicht mehr öffnen oder dokumentieren. Ihre geplanten Termine übergibst du unter „Termine“.',
     title: 'Aus dem Fall entfernen?',
   },
+  usedHours: 'Geleistete Stunden',
+  usedOfGranted: '{{used}} von {{granted}}',
 };
