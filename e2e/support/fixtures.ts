@@ -1,13 +1,16 @@
 import { test as baseTest, type BrowserContext } from '@playwright/test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { PREVIEW_PORT } from './environment';
 import { Phone } from './phone';
 import { createProvider, getBerlinTime, type Provider } from './provider';
+import { SecondServer } from './secondServer';
 
 type Fixtures = {
   phone: Phone;
   phoneFactory: () => Promise<Phone>;
   provider: Provider;
+  secondServer: SecondServer;
   stableDate: undefined;
 };
 
@@ -29,6 +32,19 @@ export const test = baseTest.extend<Fixtures>({
   },
   async provider({}, use) {
     await use(await createProvider());
+  },
+  async secondServer({ page }, use, testInfo) {
+    const server = new SecondServer(
+      PREVIEW_PORT + 1 + testInfo.parallelIndex,
+      testInfo.outputPath('media'),
+    );
+    try {
+      await server.startProcess();
+      await use(server);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    } finally {
+      await server.killProcess();
+    }
   },
   // The server runs on the real clock, so a test that could span midnight starts after it.
   stableDate: [

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import { API_PORT } from './environment';
 
-const API_ORIGIN = `http://127.0.0.1:${API_PORT}`;
+export const API_ORIGIN = `http://127.0.0.1:${API_PORT}`;
 
 export function getBerlinTime() {
   return DateTime.now().setZone('Europe/Berlin');
@@ -37,10 +37,14 @@ export async function exchangeCode(code: string) {
   };
 }
 
-/** Runs `fallnah create-organisation` and returns the admin's sign-in code. */
-export async function createOrganisation(): Promise<string> {
+export async function getDatabaseUrl() {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
   databaseUrl.pathname = await callApi('GET /dev/database-name');
+  return databaseUrl.href;
+}
+
+/** Runs `fallnah create-organisation` and returns the admin's sign-in code. */
+export async function createOrganisation(): Promise<string> {
   const { stdout } = await promisify(execFile)(
     'server/.venv/bin/fallnah',
     [
@@ -52,7 +56,7 @@ export async function createOrganisation(): Promise<string> {
       '--state',
       'NW',
     ],
-    { env: { ...process.env, DATABASE_URL: databaseUrl.href } },
+    { env: { ...process.env, DATABASE_URL: await getDatabaseUrl() } },
   );
   return stdout.trim().split('\n').at(-1);
 }
@@ -78,23 +82,28 @@ export async function createProvider() {
     address: 'Am Stadthaus 4\n44145 Dortmund',
     name: 'Jugendamt Nord',
   });
-  const caseFile = await admin.callApi('POST /cases', {
-    approvalPeriods: [
-      {
-        endDate: '2098-12-31',
-        grantedMinutesPerMonth: 1200,
-        rateCents: 6250,
-        startDate: '2020-01-01',
-      },
-    ],
-    assignedWorkerIds: [worker.userId, otherWorker.userId],
-    caseLeadId: admin.user.id,
-    clientRef: 'N-51.3-0388',
-    goals: [{ text: 'Attend school daily' }],
-    helpType: 'sgb8_31',
-    name: 'Familie Nowak',
-    welfareOfficeId: welfareOffice.id,
-  });
+
+  function createCase(fields = {}) {
+    return admin.callApi('POST /cases', {
+      approvalPeriods: [
+        {
+          endDate: '2098-12-31',
+          grantedMinutesPerMonth: 1200,
+          rateCents: 6250,
+          startDate: '2020-01-01',
+        },
+      ],
+      assignedWorkerIds: [worker.userId, otherWorker.userId],
+      caseLeadId: admin.user.id,
+      clientRef: 'N-51.3-0388',
+      goals: [{ text: 'Attend school daily' }],
+      helpType: 'sgb8_31',
+      name: 'Familie Nowak',
+      welfareOfficeId: welfareOffice.id,
+      ...fields,
+    });
+  }
+  const caseFile = await createCase();
 
   /** Plans a visit of `worker`. By default it has started by any time today. */
   function planAppointment({ minutes = 60, start = getBerlinTime().startOf('day') } = {}) {
@@ -108,8 +117,8 @@ export async function createProvider() {
   }
 
   /** Writes an entry as the admin. */
-  function createEntry(fields = {}) {
-    return admin.callApi(`PUT /entries/${randomUUID()}`, {
+  function createEntry(fields = {}, entryId = randomUUID()) {
+    return admin.callApi(`PUT /entries/${entryId}`, {
       caseId: caseFile.id,
       confidential: false,
       date: getBerlinTime().toISODate(),
@@ -124,6 +133,7 @@ export async function createProvider() {
   return {
     admin,
     caseFile,
+    createCase,
     createEntry,
     manager,
     otherWorker,
