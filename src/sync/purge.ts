@@ -1,13 +1,12 @@
 // Removes server content that the user may no longer read. The user's own unsent work always stays.
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 
-import type { Snapshot } from '@/domain/types';
+import type { Schemas, Snapshot } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
 
 import type { Outbox } from './outbox';
 
-import { ENTRY_PAGES_FILTER, type EntryPages } from './entryPages';
 import { indexById } from './merge';
 
 /** Managers also read archived cases, which no snapshot lists. */
@@ -28,28 +27,37 @@ function findRestrictedCaseIds(previous: Snapshot, next: Snapshot): Set<unknown>
   return new Set([...lostCases.map(({ id }) => id), ...lostEntries.map(({ caseId }) => caseId)]);
 }
 
-/**
- * An entry that snapshot does not confirm may have been deleted, moved or made confidential. Active
- * queries are refetched. Inactive ones are removed, because a refetch would be logged as a view.
- */
-function removeUnconfirmedEntries(queryClient: QueryClient, snapshot: Snapshot): void {
-  const entriesById = indexById(snapshot.entries);
-  const unconfirmedIds = new Set<unknown>();
-  for (const [queryKey, data] of queryClient.getQueriesData<EntryPages>(ENTRY_PAGES_FILTER)) {
-    const entries = data?.pages.flatMap(({ items }) => items) ?? [];
-    const unconfirmedEntries = entries.filter(
-      ({ id, version }) => entriesById.get(id)?.version !== version,
-    );
-    for (const { id } of unconfirmedEntries) {
-      unconfirmedIds.add(id);
+/** Returns the entries whose content or attachments the data of a case query holds. */
+function listEntryIds({ queryKey, state: { data } }: Query): unknown[] {
+  const [section, entryId] = queryKey.slice(2);
+  switch (data && section) {
+    case 'attachments': {
+      const { pages } = data as InfiniteData<Schemas['AttachmentPage']>;
+      return pages.flatMap(({ items }) => items.flatMap((attachment) => attachment.entryId ?? []));
     }
-    if (unconfirmedEntries.length > 0) {
-      queryClient.removeQueries({ exact: true, queryKey, type: 'inactive' });
+    case 'entries': {
+      const { pages } = data as InfiniteData<Schemas['EntryPage']>;
+      return pages.flatMap(({ items }) => items.map(({ id }) => id));
+    }
+    case 'entryHistory': {
+      return [entryId];
+    }
+    default: {
+      return [];
     }
   }
-  // Queries of a single entry, such as its history.
+}
+
+/**
+ * An entry that snapshot does not list may have been deleted, moved or made confidential. Active
+ * queries are refetched. Inactive ones are removed, because a refetch would be logged as a view.
+ */
+function removeUnconfirmedEntries(queryClient: QueryClient, { entries }: Snapshot): void {
+  const caseIdsByEntryId = new Map<unknown, string>(entries.map(({ caseId, id }) => [id, caseId]));
   queryClient.removeQueries({
-    predicate: ({ queryKey }) => queryKey.some((segment) => unconfirmedIds.has(segment)),
+    predicate: (query) =>
+      listEntryIds(query).some((entryId) => caseIdsByEntryId.get(entryId) !== query.queryKey[1]),
+    queryKey: queryKeys.cases(),
     type: 'inactive',
   });
 }

@@ -7,6 +7,7 @@ import type { UnsentChange } from '@/sync/unsentChanges';
 import { Button, Row } from '@/components/atoms';
 import { useConfirm } from '@/context/overlay';
 import { useChangeActions } from '@/hooks/sync/useChangeActions';
+import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 import { EntryRecoveryButton } from './EntryRecoveryButton';
 
@@ -15,6 +16,7 @@ type Props = { change: UnsentChange };
 export function FailureActions({ change }: Props): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const navigation = useStackNavigation();
   const { discardChange, retryChange } = useChangeActions();
   const { operation } = change;
 
@@ -34,6 +36,16 @@ export function FailureActions({ change }: Props): ReactNode {
     <Row gap={8} wrap>
       {operation.kind === 'entry' && !operation.entry.deleted && (
         <EntryRecoveryButton change={change} entry={operation.entry} />
+      )}
+      {operation.kind === 'appointment' && !operation.appointment.cancellation && (
+        <Button
+          grow
+          label={t('common.edit')}
+          onPress={() =>
+            navigation.navigate('AppointmentEditor', { appointment: operation.appointment })
+          }
+          variant="soft"
+        />
       )}
       <Button grow label={t('common.retry')} onPress={() => retryChange(change)} variant="soft" />
       <Button

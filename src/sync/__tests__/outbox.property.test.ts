@@ -20,8 +20,8 @@ const ACTION_WEIGHTS = {
   restartProcess: 2,
   revokeSessions: 1,
   saveEntry: 4,
-  switchUser: 1,
   setConnectivity: 2,
+  switchUser: 1,
 };
 
 const commandArbitrary = fc.record({

@@ -2,6 +2,8 @@ import { queryKeys } from '@/data/queryKeys';
 import { buildCase, buildEntry, CASE_ID, MANAGER, OTHER_WORKER, WORKER } from '@test/factories';
 import { advanceClock, startHeadlessApp } from '@test/headlessApp';
 
+import { buildAttachmentListKey } from '../attachmentCache';
+
 const TEXT = 'Sensitive observation';
 const DATE_IN_SNAPSHOT = '2027-01-11';
 const DATE_BEFORE_SNAPSHOT = '2026-10-05';
@@ -24,8 +26,11 @@ describe.each([DATE_IN_SNAPSHOT, DATE_BEFORE_SNAPSHOT])('a cached entry dated %s
       const cases = [buildCase(), buildCase({ assignedWorkerIds: [], id: 'foreign-case' })];
       const app = await startHeadlessApp({ cases, entries: [entry] });
       await viewCase(app);
-      app.session.queryClient.setQueryData(queryKeys.case(CASE_ID, 'history', entry.id), {
+      app.session.queryClient.setQueryData(queryKeys.case(CASE_ID, 'entryHistory', entry.id), {
         current: entry,
+      });
+      app.session.queryClient.setQueryData(buildAttachmentListKey(CASE_ID), {
+        pages: [{ items: [{ caption: TEXT, entryId: entry.id }] }],
       });
       app.api.editEntry(entry.id, changes);
 

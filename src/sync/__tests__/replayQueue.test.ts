@@ -2,6 +2,8 @@ import { buildAppointment, buildEntry, CASE_ID, OTHER_WORKER, WORKER } from '@te
 import { Refusal } from '@test/fakeApi/request';
 import { advanceClock, startHeadlessApp } from '@test/headlessApp';
 
+import { enqueueAppointments } from '../appointmentBatch';
+
 function listServerTexts({ api }) {
   return api.database.revisions.map(({ text }) => text);
 }
@@ -174,13 +176,10 @@ describe('a refusal', () => {
     const app = await startHeadlessApp();
     const appointment = buildAppointment();
     app.api.failNextRequest('PUT /appointments', 422);
-    app.session.outbox.enqueue({ appointment, kind: 'appointment' });
+    enqueueAppointments(app.session.outbox, [appointment]);
     await advanceClock();
 
-    app.session.outbox.enqueue({
-      appointment: { ...appointment, place: 'School' },
-      kind: 'appointment',
-    });
+    enqueueAppointments(app.session.outbox, [{ ...appointment, place: 'School' }]);
     await advanceClock();
 
     expect(app.api.database.appointments.get(appointment.id).place).toBe('School');
