@@ -26,7 +26,6 @@ export function buildCorrectionDraft(
   return {
     baseVersion: entry.version,
     entryId: entry.id,
-    key: entry.id,
     updatedAt: getCurrentInstant(),
     values,
     workerId: entry.workerId,
@@ -44,7 +43,6 @@ export function buildCopyDraft(
   return {
     baseVersion: 0,
     entryId,
-    key: entryId,
     updatedAt: getCurrentInstant(),
     values: caseFile?.status === 'active' ? values : { ...values, caseId: '', goalId: null },
     workerId,

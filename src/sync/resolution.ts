@@ -12,15 +12,14 @@ import { getBaseVersion, type UnsentChange } from './unsentChanges';
 type Stores = { drafts: PersistentCollection<EntryDraft>; outbox: Outbox };
 
 /**
- * Rebases the drafts that started from a queued version of change. That version never reaches the
+ * Rebases a draft that started from a queued version of change. That version never reaches the
  * server, where its number may belong to someone else's edit, which the draft would overwrite.
  */
 function rebaseDrafts({ drafts }: Stores, change: UnsentChange, baseVersion: number): void {
-  const entryId = change.operation.kind === 'entry' ? change.operation.entry.id : undefined;
-  for (const draft of drafts.getAll()) {
-    if (draft.entryId === entryId && draft.baseVersion > getBaseVersion(change)) {
-      drafts.set(draft.key, { ...draft, baseVersion });
-    }
+  const draft =
+    change.operation.kind === 'entry' ? drafts.get(change.operation.entry.id) : undefined;
+  if (draft && draft.baseVersion > getBaseVersion(change)) {
+    drafts.set(draft.entryId, { ...draft, baseVersion });
   }
 }
 

@@ -33,7 +33,7 @@ export function useChangeActions(): ChangeActions {
     keepLocalVersion: (change) => attemptWrite(() => keepLocalVersion(session, change)),
     replaceWithDraft: (change, draft) =>
       attemptWrite(() => {
-        session.drafts.set(draft.key, draft);
+        session.drafts.set(draft.entryId, draft);
         discardChange(session, change, device);
       }),
     retryChange: (change) => attemptWrite(() => retryChange(session, change)),

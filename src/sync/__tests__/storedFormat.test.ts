@@ -20,7 +20,10 @@ async function startWithStoredRecords(prepare = () => undefined) {
     }
   }
   await app.phone.encryptedFiles.writeFile('attachment', btoa('%PDF-1.7'));
-  app.api.setRoute('POST /clock-events', ({ body }) => ({ clock: { openSession: null, sessions: [], unclosedSessions: [] }, id: body.id }));
+  app.api.setRoute('POST /clock-events', ({ body }) => ({
+    clock: { openSession: null, sessions: [], unclosedSessions: [] },
+    id: body.id,
+  }));
   app.api.setRoute('POST /attachments', () => storedRecords.outbox['item-5'].operation);
   prepare(app);
   await app.startProcess();
