@@ -1,19 +1,10 @@
-import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-import type { Entry, Schemas } from '@/domain/types';
+import type { Entry } from '@/domain/types';
 
-import { queryKeys } from '@/data/queryKeys';
-
+import { ENTRY_PAGES_FILTER, type EntryPages } from './entryPages';
 import { mergeEntries } from './merge';
 import { updateSnapshot } from './snapshot';
-
-type EntryPages = InfiniteData<Schemas['EntryPage']>;
-
-/** Matches the paged entry lists of all cases: `queryKeys.case(caseId, 'entries', ...)`. */
-const ENTRY_PAGES_FILTER: QueryFilters = {
-  predicate: ({ queryKey }) => queryKey[2] === 'entries',
-  queryKey: queryKeys.cases(),
-};
 
 /** Replaces the copy of serverEntry in entries, or removes it if it was deleted or moved. */
 function replaceEntry(entries: Entry[], serverEntry: Entry): Entry[] {
