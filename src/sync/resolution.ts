@@ -15,7 +15,7 @@ type Stores = { drafts: PersistentCollection<EntryDraft>; outbox: Outbox };
  * Rebases a draft that started from a queued version of change. That version never reaches the
  * server, where its number may belong to someone else's edit, which the draft would overwrite.
  */
-function rebaseDrafts({ drafts }: Stores, change: UnsentChange, baseVersion: number): void {
+function rebaseDraft({ drafts }: Stores, change: UnsentChange, baseVersion: number): void {
   const draft =
     change.operation.kind === 'entry' ? drafts.get(change.operation.entry.id) : undefined;
   if (draft && draft.baseVersion > getBaseVersion(change)) {
@@ -24,7 +24,7 @@ function rebaseDrafts({ drafts }: Stores, change: UnsentChange, baseVersion: num
 }
 
 export function discardChange(stores: Stores, change: UnsentChange, device: Device): void {
-  rebaseDrafts(stores, change, getBaseVersion(change));
+  rebaseDraft(stores, change, getBaseVersion(change));
   stores.outbox.deleteItems(change.items);
   for (const { operation } of change.items) {
     getHandler(operation).releaseResources?.(operation, device);
@@ -47,7 +47,7 @@ export function keepLocalVersion(stores: Stores, change: UnsentChange): void {
   const confidential = operation.entry.confidential || serverEntry.confidential;
   replaceEntryItems(stores.outbox, { ...operation.entry, confidential, version });
   // A draft lacks the adopted confidentiality, so saving it must lead to a conflict again.
-  rebaseDrafts(
+  rebaseDraft(
     stores,
     change,
     confidential === operation.entry.confidential ? version : getBaseVersion(change),

@@ -10,8 +10,8 @@ export type UserOperation = Exclude<Operation, { kind: 'caseView' }>;
 type UserItem = OutboxItem<UserOperation>;
 
 /**
- * All outbox items of one record, which the user sees as one. `operation` is the newest item's.
- * The other fields are those of the first item, which blocks the rest.
+ * All outbox items of one record, which the user sees as one: the newest operation, with the state
+ * that decides whether it can be sent. `id` and `createdAt` are those of the first item.
  */
 export type UnsentChange = UserItem & { items: UserItem[] };
 
@@ -27,7 +27,9 @@ function getRecordId({ id, operation }: OutboxItem): string {
 }
 
 function appendItem(change: UnsentChange, item: UserItem): UnsentChange {
-  return { ...change, items: [...change.items, item], operation: item.operation };
+  // An entry's first item blocks the later ones. An appointment's newest item supersedes the others.
+  const { errorCode, state } = item.operation.kind === 'entry' ? change : item;
+  return { ...change, errorCode, items: [...change.items, item], operation: item.operation, state };
 }
 
 /** Returns the user's unsent work, oldest first. */

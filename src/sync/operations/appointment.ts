@@ -2,6 +2,7 @@ import type { Appointment } from '@/domain/types';
 
 import { putAppointment } from '@/data/services/appointments';
 
+import type { OutboxItem } from '../outbox';
 import type { OperationHandler } from './types';
 
 import { mergeAppointments } from '../merge';
@@ -10,12 +11,22 @@ import { updateSnapshot } from '../snapshot';
 /** Plans, moves or cancels an appointment. `appointment` is the expected result. */
 export type AppointmentOperation = { appointment: Appointment; kind: 'appointment' };
 
+function isItemOfAppointment({ operation }: OutboxItem, appointmentId: string): boolean {
+  return operation.kind === 'appointment' && operation.appointment.id === appointmentId;
+}
+
 export const appointmentHandler: OperationHandler<AppointmentOperation> = {
-  dependsOn: ({ appointment }, { operation }) =>
-    operation.kind === 'appointment' && operation.appointment.id === appointment.id,
+  dependsOn: ({ appointment }, item) =>
+    item.state === 'pending' && isItemOfAppointment(item, appointment.id),
   queue: 'records',
-  async send({ appointment }, { api, queryClient }) {
+  async send({ appointment }, { api, outbox, queryClient }) {
     const { cancellation, caseId, end, id, place, start, workerId } = appointment;
+    // An operation holds the whole appointment, so it supersedes the refused ones before it.
+    for (const item of outbox.getAll()) {
+      if (item.state === 'failed' && isItemOfAppointment(item, id)) {
+        outbox.delete(item.id);
+      }
+    }
     const savedAppointment = await putAppointment(api, id, {
       cancellation,
       caseId,
