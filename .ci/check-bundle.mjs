@@ -17,7 +17,8 @@ function getPackageName(modulePath) {
 
 // Metro's generated modules, such as the prelude, have no absolute path.
 const modulePaths = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'))
-  .sources.filter((source) => path.isAbsolute(source))
+  .sections.flatMap((section) => section.map.sources)
+  .filter((source) => path.isAbsolute(source))
   .map((source) => path.relative('.', source));
 assert.ok(modulePaths.includes('src/App.tsx'), `${platform}: the source map lacks src/App.tsx`);
 
