@@ -19,8 +19,8 @@ export type SavedChange = {
   text: string;
 };
 
-function sleep(durationMs: number) {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
+function simulateLatency() {
+  return new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
 }
 
 function pickItem<Item>(items: Item[], index: number): Item | undefined {
@@ -46,7 +46,7 @@ export class OutboxSimulation {
       if (config.url.startsWith('/auth/')) {
         return this.app.api.handleRequest(config);
       }
-      await sleep(LATENCY_MS);
+      await simulateLatency();
       try {
         return await sendRequest(config);
       } catch (error) {
@@ -55,7 +55,7 @@ export class OutboxSimulation {
         }
         throw error;
       } finally {
-        await sleep(LATENCY_MS);
+        await simulateLatency();
       }
     };
   }
