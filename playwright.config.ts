@@ -29,7 +29,7 @@ export default defineConfig({
     },
     {
       command:
-        'vite build -c dev/vite.config.mjs -l error && vite preview -c dev/vite.config.mjs -l silent',
+        'vite build -c dev/vite.config.mjs -l error && vite preview -c dev/vite.config.mjs -l error',
       env,
       port: PREVIEW_PORT,
       timeout: 300_000,
