@@ -7,6 +7,7 @@ import type { AppStore } from '@/store';
 
 import { createApiClient } from '@/data/client';
 import { deleteSession, exchangeCode } from '@/data/services/auth';
+import { REMINDER_IDS } from '@/domain/reminders';
 import { i18n } from '@/i18n';
 import { connectivityActions } from '@/store/connectivity';
 import { selectIsPasscodeOffered, sessionActions, type SignOutReason } from '@/store/session';
@@ -135,6 +136,7 @@ export class SessionController {
     await Promise.all([
       device.plainStorage.removeItem(ACCOUNT_ID_KEY),
       device.keychain.deleteSecret(),
+      ...REMINDER_IDS.map((id) => device.notifier.cancel(id)),
     ]);
   }
 

@@ -5,6 +5,7 @@ import type { EntryDraft } from '@/domain/entryForm';
 import type { Outbox } from './outbox';
 import type { PersistentCollection } from './persistentCollection';
 
+import { discardClockItem } from './clockQueue';
 import { replaceEntryItems } from './entryQueue';
 import { getHandler } from './operations';
 import { getBaseVersion, type UnsentChange } from './unsentChanges';
@@ -24,6 +25,10 @@ function rebaseDraft({ drafts }: Stores, change: UnsentChange, baseVersion: numb
 }
 
 export function discardChange(stores: Stores, change: UnsentChange, device: Device): void {
+  if (change.operation.kind === 'clockEvent') {
+    discardClockItem(stores.outbox, { ...change, operation: change.operation });
+    return;
+  }
   rebaseDraft(stores, change, getBaseVersion(change));
   stores.outbox.deleteItems(change.items);
   for (const { operation } of change.items) {

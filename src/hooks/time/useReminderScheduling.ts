@@ -12,7 +12,6 @@ import {
 import { i18n } from '@/i18n';
 
 import { usePermission } from '../device/usePermission';
-import { useSessionController } from '../session/useSession';
 import { useClock } from './useClock';
 
 async function reconcileNotifications(
@@ -35,10 +34,9 @@ async function reconcileNotifications(
   );
 }
 
-/** Keeps the scheduled notifications in line with the clock, and cancels them on sign-out. */
+/** Keeps the scheduled notifications in line with the clock. */
 export function useReminderScheduling(): void {
   const { notifier } = useDevice();
-  const controller = useSessionController();
   const { language } = useTranslation().i18n;
   const { requestPermission, state: permissionState } = usePermission('notifications');
   const { now, runningSession, sessions } = useClock();
@@ -66,14 +64,4 @@ export function useReminderScheduling(): void {
       );
     }
   }, [breakMs, clockOutMs, language, permissionState]);
-
-  useEffect(
-    () => () => {
-      // Android also unmounts the app when it destroys the activity; the reminders outlive that.
-      if (!controller.userSession) {
-        updateNotifications({});
-      }
-    },
-    [controller],
-  );
 }

@@ -1,5 +1,5 @@
 import { buildCorrectionDraft } from '@/domain/entryRecovery';
-import { buildEntry } from '@test/factories';
+import { buildEntry, NOW } from '@test/factories';
 import { advanceClock, startHeadlessApp } from '@test/headlessApp';
 
 import { discardChange, keepLocalVersion } from '../resolution';
@@ -50,4 +50,21 @@ it('keeps the conflict if the disk is full', async () => {
   expect(() => keepLocalVersion(app.session, change)).toThrow('disk is full');
 
   expect(app.getUnsentChanges()).toEqual([change]);
+});
+
+it('discards the rest of a work session with its refused clock-in', async () => {
+  const app = await startHeadlessApp();
+  app.api.failNextRequest('POST /clock-events', 422);
+  for (const type of ['in', 'out']) {
+    app.session.outbox.enqueue({
+      event: { at: NOW, id: type, type },
+      kind: 'clockEvent',
+      workSessionId: 'in',
+    });
+  }
+  await advanceClock();
+
+  discardChange(app.session, app.getUnsentChanges()[0], app.phone.device);
+
+  expect(app.getUnsentChanges()).toEqual([]);
 });

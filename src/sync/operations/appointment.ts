@@ -1,11 +1,12 @@
-import type { Appointment } from '@/domain/types';
+import type { Appointment, Schemas } from '@/domain/types';
 
+import { queryKeys } from '@/data/queryKeys';
 import { putAppointment } from '@/data/services/appointments';
 
 import type { OutboxItem } from '../outbox';
 import type { OperationHandler } from './types';
 
-import { mergeAppointments } from '../merge';
+import { mergeAppointments, upsertById } from '../merge';
 import { updateSnapshot } from '../snapshot';
 
 /** Plans, moves or cancels an appointment. `appointment` is the expected result. */
@@ -37,6 +38,13 @@ export const appointmentHandler: OperationHandler<AppointmentOperation> = {
     });
     await updateSnapshot(queryClient, (snapshot) =>
       mergeAppointments(snapshot, [savedAppointment]),
+    );
+    // A colleague's appointment is not in the snapshot, only in the case's list.
+    const queryKey = queryKeys.case(caseId, 'appointments');
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<Schemas['AppointmentList']>(
+      queryKey,
+      (list) => list && { items: upsertById(list.items, [savedAppointment]) },
     );
   },
 };
