@@ -14,7 +14,7 @@ from fallnah.auth.tokens import SESSION_IDLE_TIMEOUT
 from fallnah.config import StorageSettings
 from fallnah.database import begin_standalone_transaction
 from fallnah.dates import get_current_instant
-from fallnah.models.accounts import Invite, UserSession
+from fallnah.models.accounts import Invite, SignInFailureWindow, UserSession
 from fallnah.models.base import Base
 
 logger = logging.getLogger(__name__)
@@ -39,6 +39,7 @@ async def delete_expired_credentials(session: AsyncSession) -> None:
     await session.execute(
         delete(UserSession).where(UserSession.last_seen_at < now - SESSION_IDLE_TIMEOUT)
     )
+    await session.execute(delete(SignInFailureWindow).where(SignInFailureWindow.ends_at < now))
 
 
 async def delete_delivered_broker_messages(session: AsyncSession) -> None:

@@ -1,4 +1,4 @@
-"""Operator commands. They read DATABASE_URL from the environment."""
+"""Operator commands. They read their settings from the environment."""
 
 import asyncio
 import json
@@ -9,17 +9,22 @@ from uuid import UUID
 
 import segno
 import typer
+import uvicorn
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import func, make_url, select
 
 from fallnah.auth import service as auth_service
 from fallnah.auth.schemas import SignInCodeResponse
+from fallnah.config import Settings, load_settings
 from fallnah.database import STORAGE_ERRORS, begin_standalone_transaction
 from fallnah.main import build_api
 from fallnah.migrations import upgrade_database
 from fallnah.models.accounts import User
 from fallnah.models.organisations import FederalState, Organisation
+from fallnah.request_limits import MAX_WEBSOCKET_MESSAGE_BYTES
 from fallnah.schemas import Name
+
+SHUTDOWN_TIMEOUT_SECONDS = 30
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -54,6 +59,27 @@ def print_sign_in_code(sign_in_code: SignInCodeResponse) -> None:
         f"Single-use sign-in code, valid until {sign_in_code.expires_at:%Y-%m-%d %H:%M} UTC:"
     )
     typer.echo(sign_in_code.code)
+
+
+@cli.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535)] = 8000,
+    process_count: Annotated[int, typer.Option("--processes", min=1)] = 1,
+) -> None:
+    """Serve the API with uvicorn."""
+    # Reports invalid settings once, instead of once per process.
+    load_settings(Settings)
+    uvicorn.run(
+        "fallnah.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=process_count,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
 
 
 @cli.command("migrate")

@@ -1,12 +1,23 @@
 """Settings, read from environment variables."""
 
+import sys
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, Self, TypeVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import EmailStr, Field, FilePath, SecretStr, field_validator, model_validator
+from pydantic import (
+    EmailStr,
+    Field,
+    FilePath,
+    SecretStr,
+    ValidationError,
+    field_validator,
+    model_validator,
+)
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from uvicorn.config import STARTUP_FAILURE
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
@@ -16,6 +27,13 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def require_postgresql_url(cls, database_url: str) -> str:
+        if not database_url.startswith(("postgresql://", "postgres://")):
+            raise ValueError("DATABASE_URL must start with postgresql://")
+        return database_url
 
 
 class StorageSettings(DatabaseSettings):
@@ -61,6 +79,29 @@ class Settings(MailSettings):
                 "generate one with `openssl rand -hex 32`"
             )
         return secret
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        causes = "; ".join(format_settings_error(details) for details in error.errors())
+        print(f"Cannot start: {causes}", file=sys.stderr)
+        # With any other exit code, `uvicorn --workers` restarts the process without limit.
+        raise SystemExit(STARTUP_FAILURE) from None
+
+
+def format_settings_error(details: ErrorDetails) -> str:
+    if details["type"] == "value_error" and "error" in details["ctx"]:
+        return str(details["ctx"]["error"])
+    variable = str(details["loc"][0]).upper()
+    if details["type"] == "missing":
+        return f"{variable} is not set"
+    return f"{variable}: {details['msg']}"
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -13,6 +13,8 @@ from starlette.exceptions import HTTPException
 
 from fallnah.database import STORAGE_ERRORS
 from fallnah.errors import ApiError
+from fallnah.logs import describe_exception
+from fallnah.middleware import build_common_headers
 
 logger = logging.getLogger(__name__)
 
@@ -30,6 +32,12 @@ def format_validation_error(error: Mapping[str, Any]) -> str:
     return f"{parameter}: {error['msg']}{suffix}"
 
 
+def build_api_error_response(
+    error: ApiError, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse(error.body, error.status_code, headers)
+
+
 def build_http_error_response(
     status_code: int, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
@@ -45,7 +53,7 @@ async def handle_storage_error(_: Request, error: Exception) -> JSONResponse:
     """
     sqlstate = getattr(error.orig, "sqlstate", None) if isinstance(error, DBAPIError) else None
     # PostgreSQL quotes row values in its messages, so the message is not logged.
-    logger.error("storage error: %s, SQLSTATE %s", type(error).__name__, sqlstate)
+    logger.error("storage error: %s", describe_exception(error))
     if sqlstate and sqlstate.startswith(DETERMINISTIC_SQLSTATE_CLASSES):
         return build_http_error_response(500, f"statement failed with SQLSTATE {sqlstate}")
     body = {"code": "unavailable", "message": "database or media storage is unavailable"}
@@ -55,7 +63,7 @@ async def handle_storage_error(_: Request, error: Exception) -> JSONResponse:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return JSONResponse(error.body, error.status_code)
+        return build_api_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
@@ -64,13 +72,18 @@ def register_error_handlers(app: FastAPI) -> None:
         return JSONResponse({"code": "invalid_input", "message": message}, 422)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a full spool directory as 400, which the app's outbox would not retry.
+        if isinstance(error.__cause__, OSError):
+            return await handle_storage_error(request, error.__cause__)
         return build_http_error_response(error.status_code, error.detail, error.headers)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        # Starlette runs this handler outside every middleware, including NoStoreMiddleware.
-        return build_http_error_response(500, "unexpected error", {"Cache-Control": "no-store"})
+        # Starlette runs this handler outside every middleware, including RequestContextMiddleware.
+        response = build_http_error_response(500, "unexpected error")
+        response.raw_headers += build_common_headers()
+        return response
 
     for error_type in STORAGE_ERRORS:
         app.add_exception_handler(error_type, handle_storage_error)

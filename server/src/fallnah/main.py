@@ -6,7 +6,6 @@ from importlib.metadata import version
 
 from fastapi import APIRouter, Depends, FastAPI
 from sqlalchemy import select
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from fallnah.appointments import routes as appointment_routes
@@ -15,12 +14,19 @@ from fallnah.auth import routes as auth_routes
 from fallnah.auth.dependencies import get_caller
 from fallnah.billing import routes as billing_routes
 from fallnah.cases import routes as case_routes
-from fallnah.config import Settings
+from fallnah.config import Settings, load_settings
 from fallnah.database import DatabaseSession, create_database_engine
 from fallnah.entries import routes as entry_routes
 from fallnah.error_handlers import register_error_handlers
-from fallnah.middleware import ContentLengthLimitMiddleware, NoStoreMiddleware
+from fallnah.logs import configure_logging, redirect_uvicorn_logs
+from fallnah.middleware import RequestContextMiddleware
 from fallnah.organisations import routes as organisation_routes
+from fallnah.request_limits import (
+    MAX_FORM_FIELD_COUNT,
+    MAX_JSON_BYTES,
+    BodyLimitMiddleware,
+    UploadLimitMiddleware,
+)
 from fallnah.schemas import ErrorResponse
 from fallnah.service_records import routes as service_record_routes
 from fallnah.sync import live_routes
@@ -28,8 +34,6 @@ from fallnah.sync import routes as sync_routes
 from fallnah.sync.listener import run_change_listener
 from fallnah.team import routes as team_routes
 from fallnah.time_tracking import routes as time_tracking_routes
-
-MAX_BODY_BYTES = 16 * 1024 * 1024
 
 AUTHENTICATED_ROUTERS = [
     entry_routes.router,
@@ -70,6 +74,13 @@ def build_api() -> FastAPI:
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        form_limits={
+            "max_files": 1,
+            "max_fields": MAX_FORM_FIELD_COUNT,
+            "max_part_size": MAX_JSON_BYTES,
+        },
+        # An OpenTelemetry agent on the host would otherwise receive URLs and exception messages.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     authenticated_router = APIRouter(dependencies=[Depends(get_caller)])
     for router in AUTHENTICATED_ROUTERS:
@@ -79,15 +90,17 @@ def build_api() -> FastAPI:
     app.include_router(live_routes.router)
     app.add_api_route("/health", check_health, tags=["operation"])
 
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
-    app.add_middleware(ContentLengthLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(UploadLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
-    app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(RequestContextMiddleware)
     register_error_handlers(app)
     return app
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
+    configure_logging()
+    redirect_uvicorn_logs()
     app = build_api()
-    app.state.settings = settings or Settings()
+    app.state.settings = settings or load_settings(Settings)
     return app

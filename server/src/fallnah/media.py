@@ -27,6 +27,19 @@ def store_file(media_directory: Path, content: bytes) -> UUID:
     return file_key
 
 
+def store_files(media_directory: Path, contents: list[bytes]) -> list[UUID]:
+    """Store all contents or none, so that retries on a full disk leave no files behind."""
+    file_keys: list[UUID] = []
+    try:
+        for content in contents:
+            file_keys.append(store_file(media_directory, content))
+    except OSError:
+        for file_key in file_keys:
+            get_file_path(media_directory, file_key).unlink()
+        raise
+    return file_keys
+
+
 def flush_to_disk(path: Path) -> None:
     descriptor = os.open(path, os.O_RDONLY)
     try:

@@ -6,13 +6,14 @@ connection, and a lost broker message loses nothing.
 
 import asyncio
 
-from celery import Celery
+from celery import Celery, signals
 from celery.schedules import crontab
 
 from fallnah import cleanup
 from fallnah.billing import emails
-from fallnah.config import WorkerSettings
+from fallnah.config import WorkerSettings, load_settings
 from fallnah.database import build_driver_url
+from fallnah.logs import configure_logging, current_request_id
 
 EMAIL_POLL_INTERVAL_SECONDS = 5
 
@@ -23,7 +24,7 @@ def build_broker_url(settings: WorkerSettings) -> str:
     return settings.celery_broker_url or default_broker_url
 
 
-settings = WorkerSettings()
+settings = load_settings(WorkerSettings)
 app = Celery("fallnah", broker=build_broker_url(settings))
 app.conf.update(
     # The in-memory scheduler writes no state file.
@@ -33,6 +34,16 @@ app.conf.update(
     worker_concurrency=2,
     worker_enable_remote_control=False,
 )
+
+
+@signals.setup_logging.connect
+def configure_worker_logging(**_: object) -> None:
+    configure_logging()
+
+
+@signals.task_prerun.connect
+def set_request_id(task_id: str, **_: object) -> None:
+    current_request_id.set(task_id)
 
 
 @app.task

@@ -9,8 +9,8 @@ from sqlalchemy import make_url, select, text
 from dev.databases import replace_database_name
 from fallnah.database import begin_standalone_transaction, create_database_engine
 from fallnah.entries import service as entry_service
-from fallnah.main import MAX_BODY_BYTES
 from fallnah.models.entries import Entry
+from fallnah.request_limits import MAX_JSON_BYTES
 from tests.entries.requests import put_entry
 from tests.factories import fetch_all
 
@@ -26,6 +26,7 @@ def assert_error_response(response, expected_status, expected_code):
     assert set(response.json()) == {"code", "message"}
     assert response.json()["code"] == expected_code
     assert response.headers["Cache-Control"] == "no-store"
+    assert response.headers["X-Request-Id"]
 
 
 @contextmanager
@@ -74,14 +75,14 @@ async def test_unknown_method_is_405(worker_client):
 
 
 async def test_oversized_content_length_is_413(worker_client):
-    response = await worker_client.put(f"/entries/{uuid4()}", content=bytes(MAX_BODY_BYTES + 1))
+    response = await worker_client.put(f"/entries/{uuid4()}", content=bytes(MAX_JSON_BYTES + 1))
 
     assert_error_response(response, 413, "content_too_large")
 
 
 async def test_oversized_chunked_body_is_413(worker_client):
     async def generate_chunks():
-        yield bytes(MAX_BODY_BYTES)
+        yield bytes(MAX_JSON_BYTES)
         yield bytes(1)
 
     response = await worker_client.put(f"/entries/{uuid4()}", content=generate_chunks())

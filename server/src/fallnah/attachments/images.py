@@ -36,7 +36,8 @@ def copy_pixels(image: Image.Image) -> Image.Image:
         image = image.point(lambda value: value / 256)
     copy = Image.new("RGB", image.size, "white")
     if image.has_transparency_data:
-        image = image.convert("RGBA")
+        if image.mode not in ("LA", "RGBA"):
+            image = image.convert("RGBA")
         copy.paste(image, mask=image)
     else:
         copy.paste(image)

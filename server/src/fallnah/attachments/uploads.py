@@ -1,5 +1,6 @@
 """Validates and stores an uploaded file. These functions block: call them in the thread pool."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
@@ -7,11 +8,14 @@ from uuid import UUID
 from fallnah.attachments import rules
 from fallnah.attachments.images import decode_image, encode_jpeg, encode_png
 from fallnah.errors import RuleViolationError
-from fallnah.media import store_file
+from fallnah.media import store_files
 from fallnah.models.attachments import AttachmentKind
 
 MAX_PHOTO_PIXEL_COUNT = 65_000_000
 THUMBNAIL_SIZE = (400, 400)
+# Converting a photo takes about 8 bytes per pixel. A single thread bounds that to one photo; with a
+# lock, each thread's malloc arena could retain its own freed pixel buffers.
+DECODING_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 @dataclass(frozen=True, slots=True)
@@ -25,24 +29,31 @@ class StoredUpload:
 
 
 def store_upload(media_directory: Path, content: bytes, uploaded_name: str) -> StoredUpload:
-    file_type = validate_content(content)
-    thumbnail_file_key = None
-    if file_type in rules.PHOTO_TYPES:
-        image = decode_image(content, MAX_PHOTO_PIXEL_COUNT)
-        if file_type == rules.PNG:
-            content = encode_png(image)
-        else:
-            file_type, content = rules.JPEG, encode_jpeg(image)
-        image.thumbnail(THUMBNAIL_SIZE)
-        thumbnail_file_key = store_file(media_directory, encode_jpeg(image))
+    file_type, contents = DECODING_EXECUTOR.submit(convert_upload, content).result()
+    file_keys = store_files(media_directory, contents)
+    is_photo = file_type in rules.PHOTO_TYPES
     return StoredUpload(
-        kind="photo" if file_type in rules.PHOTO_TYPES else "document",
-        file_key=store_file(media_directory, content),
-        thumbnail_file_key=thumbnail_file_key,
+        kind="photo" if is_photo else "document",
+        file_key=file_keys[0],
+        thumbnail_file_key=file_keys[1] if is_photo else None,
         file_name=rules.build_file_name(uploaded_name, file_type),
         content_type=file_type.content_type,
-        size_bytes=len(content),
+        size_bytes=len(contents[0]),
     )
+
+
+def convert_upload(content: bytes) -> tuple[rules.FileType, list[bytes]]:
+    """Return the stored type and the contents to store: the file, then a photo's thumbnail."""
+    file_type = validate_content(content)
+    if file_type not in rules.PHOTO_TYPES:
+        return file_type, [content]
+    image = decode_image(content, MAX_PHOTO_PIXEL_COUNT)
+    if file_type == rules.PNG:
+        content = encode_png(image)
+    else:
+        file_type, content = rules.JPEG, encode_jpeg(image)
+    image.thumbnail(THUMBNAIL_SIZE)
+    return file_type, [content, encode_jpeg(image)]
 
 
 def validate_content(content: bytes) -> rules.FileType:

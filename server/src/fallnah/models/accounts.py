@@ -54,3 +54,11 @@ class Invite(Base):
     session_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("user_sessions.id", ondelete="CASCADE"), index=True
     )
+
+
+class SignInFailureWindow(Base):
+    __tablename__ = "sign_in_failure_windows"
+
+    network: Mapped[str] = mapped_column(primary_key=True)
+    ends_at: Mapped[dt.datetime]
+    failure_count: Mapped[int]

@@ -47,6 +47,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(
+        "sign_in_failure_windows",
+        sa.Column("network", sa.Text(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("network", name=op.f("pk_sign_in_failure_windows")),
+    )
+    op.create_table(
         "invoice_counters",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("year", sa.Integer(), nullable=False),
