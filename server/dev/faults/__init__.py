@@ -1,0 +1,1 @@
+"""Injects faults while clients write: `python -m dev.faults`. Requires Linux."""
