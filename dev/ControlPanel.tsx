@@ -16,6 +16,7 @@ const CONTROLS = [
   { label: 'Camera', name: 'camera', values: PERMISSION_VALUES },
   { label: 'Location', name: 'location', values: PERMISSION_VALUES },
   { label: 'Notifications', name: 'notifications', values: PERMISSION_VALUES },
+  { label: 'Text size after restart', name: 'textScale', values: ['1', '1.5', '2'] },
 ] as const;
 
 function reinstallApp(): void {

@@ -13,6 +13,8 @@ export type PhoneState = Record<PermissionName, 'denied' | 'granted'> & {
   network: 'offline' | 'online';
   /** Null makes every location request fail. */
   position: Coordinates | null;
+  /** Takes effect on the next start. */
+  textScale: '1' | '1.5' | '2';
   unlockMethod: 'none' | UnlockMethod;
   unlockResult: 'cancelled' | 'failed' | 'success';
 };
@@ -21,15 +23,21 @@ type PhoneEvents = PhoneState & { link: string; scan: string };
 
 const events = new EventTarget();
 
-// A reload is a cold start: the settings persist, and the app is in the foreground.
-let state: PhoneState = {
+export const DEFAULT_PHONE_STATE: PhoneState = {
+  appStatus: 'active',
   camera: 'granted',
   location: 'granted',
   network: 'online',
   notifications: 'granted',
   position: { lat: 51.5256, lng: 7.4592 },
+  textScale: '1',
   unlockMethod: 'face',
   unlockResult: 'success',
+};
+
+// A reload is a cold start: the settings persist, and the app is in the foreground.
+let state: PhoneState = {
+  ...DEFAULT_PHONE_STATE,
   ...(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<PhoneState>),
   appStatus: 'active',
 };
