@@ -21,10 +21,10 @@ export function DeactivationRow({ member }: Props): ReactNode {
   const visitRequest = useLoadMemberVisits(member.id);
   const deactivation = useDeactivateMember(member.id);
   const name = member.displayName;
-  const keyPrefix = getMemberStatus(member) === 'invited' ? 'team.withdrawal' : 'team.deactivation';
+  const change = getMemberStatus(member) === 'invited' ? 'withdrawal' : 'deactivation';
 
   function confirmDeactivation(visits: Schemas['MemberVisit'][]): void {
-    const paragraphs: string[] = [t(`${keyPrefix}.message`, { name })];
+    const paragraphs: string[] = [t(`team.${change}.message`, { name })];
     if (visits.length > 0) {
       paragraphs.push(
         t('team.deactivation.undocumented', { count: visits.length }),
@@ -33,14 +33,14 @@ export function DeactivationRow({ member }: Props): ReactNode {
     }
     confirmAction(
       {
-        confirmLabel: t(`${keyPrefix}.action`),
+        confirmLabel: t(`team.${change}.action`),
         isDestructive: true,
         message: paragraphs.join('\n\n'),
-        title: t(`${keyPrefix}.title`, { name }),
+        title: t(`team.${change}.title`, { name }),
       },
       async () => {
         await deactivation.mutateAsync();
-        announceSuccess(t(`${keyPrefix}.done`, { name }));
+        announceSuccess(t(`team.${change}.done`, { name }));
       },
     );
   }
@@ -55,7 +55,7 @@ export function DeactivationRow({ member }: Props): ReactNode {
           onSuccess: confirmDeactivation,
         })
       }
-      title={t(`${keyPrefix}.action`)}
+      title={t(`team.${change}.action`)}
       tone="danger"
     />
   );
