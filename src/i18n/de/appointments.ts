@@ -12,7 +12,7 @@ export const appointments: typeof en.appointments = {
   },
   errors: {
     series_ends_before_start: 'Das Datum liegt vor dem ersten Termin.',
-    series_too_long: 'Höchstens {{limit}} Termine auf einmal. Bitte wähl ein früheres Datum.',
+    series_too_long: 'Höchstens {{limit}} Termine auf einmal. Bitte wähle ein früheres Datum.',
     worker_not_assigned: 'Die gewählte Fachkraft ist diesem Fall nicht zugewiesen.',
   },
   incomplete:

@@ -11,7 +11,7 @@ export const auth: typeof en.auth = {
     passcode: 'Gerätecode verwenden',
   },
   enableFailed:
-    'Das Entsperren ist noch nicht eingerichtet. Versuch es noch einmal – du brauchst keinen neuen Code.',
+    'Das Entsperren ist noch nicht eingerichtet. Versuche es noch einmal – du brauchst keinen neuen Code.',
   enableHint:
     'Fallnah sperrt sich, sobald du die App verlässt. So kannst nur du deine Fallakten öffnen.',
   enableTitle: 'Schütze deine Fallakten',
@@ -33,7 +33,7 @@ export const auth: typeof en.auth = {
   scanHint: 'Deine Leitung zeigt oder schickt dir einen QR-Code. Du brauchst kein Passwort.',
   scanTitle: 'Scanne deinen Anmeldecode',
   signedOut:
-    'Du wurdest abgemeldet. Nicht Gesendetes bleibt auf diesem Handy und wird nach deiner nächsten Anmeldung gesendet.',
+    'Du wurdest abgemeldet. Offene Änderungen bleiben auf diesem Handy und werden nach deiner nächsten Anmeldung gesendet.',
   signIn: 'Anmelden',
   signOut: 'Abmelden',
   signOutLastAdmin:
@@ -44,11 +44,11 @@ export const auth: typeof en.auth = {
     '1 Änderung ist noch nicht gesendet. Sie bleibt auf diesem Handy und wird gesendet, wenn du dich hier wieder anmeldest.',
   signOutUnsent_other:
     '{{count}} Änderungen sind noch nicht gesendet. Sie bleiben auf diesem Handy und werden gesendet, wenn du dich hier wieder anmeldest.',
-  system: 'Wie Handy',
+  system: 'System',
   tagline: 'Dokumentiere den Besuch, solange er frisch ist.',
   theme: 'Darstellung',
   themes: { dark: 'Dunkel', light: 'Hell' },
   unlock: 'Entsperren',
-  unlockFailed: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
+  unlockFailed: 'Das hat nicht geklappt. Bitte versuche es noch einmal.',
   usePasscode: 'Gerätecode verwenden',
 };

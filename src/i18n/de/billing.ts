@@ -15,7 +15,7 @@ export const billing: typeof en.billing = {
   billableHours: '{{hours}} abrechenbar',
   caseStatuses: {
     archived: 'Fall archiviert',
-    closed: 'Fall abgeschlossen',
+    closed: 'Fall beendet',
   },
   create: {
     action: 'Rechnungen erstellen',
@@ -53,8 +53,8 @@ export const billing: typeof en.billing = {
     },
     office: 'Rechnungen bleiben Entwürfe, solange die Anschrift fehlt: {{offices}}.',
     officeAction: 'Anschrift ergänzen',
-    provider: 'Rechnungen bleiben Entwürfe, solange Angaben zum Träger fehlen: {{details}}.',
-    providerAction: 'Angaben ergänzen',
+    provider: 'Rechnungen bleiben Entwürfe, solange Trägerdaten fehlen: {{details}}.',
+    providerAction: 'Trägerdaten ergänzen',
   },
   noBillableHours: 'Keine abrechenbaren Stunden',
   offline: 'Du bist offline. Änderungen und Downloads in der Abrechnung brauchen eine Verbindung.',

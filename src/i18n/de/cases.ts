@@ -4,7 +4,7 @@ export const cases: typeof en.cases = {
   accessLog: {
     actions: {
       edit: 'Bearbeitet',
-      export: 'Geladen oder exportiert',
+      export: 'Heruntergeladen oder exportiert',
       sync: 'Aufs Handy übertragen',
       view: 'Geöffnet',
     },
@@ -12,7 +12,7 @@ export const cases: typeof en.cases = {
       'Wer wann auf die Akte „{{name}}“ zugegriffen hat. Niemand kann dieses Protokoll ändern.',
     emptyHint: 'Jeder Zugriff auf diese Fallakte erscheint hier.',
     emptyTitle: 'Noch keine Zugriffe',
-    includeSync: 'Automatische Abgleiche zeigen',
+    includeSync: 'Übertragungen aufs Handy anzeigen',
     offlineView: 'Offline geöffnet · gemeldet: {{time}}',
     title: 'Zugriffsprotokoll',
   },
@@ -51,11 +51,11 @@ export const cases: typeof en.cases = {
     save: 'Fall speichern',
     saved: 'Fall gespeichert',
   },
-  emptyHint: 'Fälle erscheinen hier, sobald deine Leitung dich zuordnet.',
+  emptyHint: 'Fälle erscheinen hier, sobald deine Leitung sie dir zuweist.',
   emptyManagerHint:
-    'Lege einen Fall an und ordne Fachkräfte zu, damit sie ihre Termine dokumentieren können.',
+    'Lege einen Fall an und weise Fachkräfte zu, damit sie ihre Termine dokumentieren können.',
   emptyManagerTitle: 'Keine laufenden Fälle',
-  emptyTitle: 'Keine Fälle zugeordnet',
+  emptyTitle: 'Keine Fälle zugewiesen',
   entries: 'Einträge',
   errors: {
     case_incomplete: 'Bitte prüfe die markierten Felder.',
@@ -72,7 +72,7 @@ export const cases: typeof en.cases = {
   },
   fields: {
     approvalPeriods: 'Bewilligungszeiträume',
-    assignedWorkerIds: 'Zugeordnete Fachkräfte',
+    assignedWorkerIds: 'Zugewiesene Fachkräfte',
     caseLeadId: 'Fallführung',
     clientRef: 'Aktenzeichen',
     endDate: 'Ende',
@@ -115,7 +115,7 @@ export const cases: typeof en.cases = {
     sgb9_78: 'Assistenzleistungen (§ 78 SGB IX)',
   },
   hoursLeft: '{{hours}} übrig',
-  hoursOver: '{{hours}} darüber',
+  hoursOver: '{{hours}} überzogen',
   merge: {
     action: 'Zusammenführen',
     applied: 'Die Änderungen sind zusammengeführt. Prüfe sie und speichere erneut.',
@@ -140,13 +140,13 @@ export const cases: typeof en.cases = {
   paging: {
     failed: 'Der Rest dieser Liste konnte nicht geladen werden.',
     more: 'Mehr laden',
-    offline: 'Du bist offline. Der Rest dieser Liste lädt, sobald du verbunden bist.',
+    offline: 'Du bist offline. Der Rest dieser Liste wird geladen, sobald du verbunden bist.',
   },
   reference: 'Aktenzeichen: {{reference}}',
   searchPlaceholder: 'Name oder Aktenzeichen',
   segmentLabel: 'Teil der Fallakte',
   serviceRecord: 'Leistungsnachweis',
-  showFilter: { active: 'Laufende Fälle zeigen', closed: 'Beendete Fälle zeigen' },
+  showFilter: { active: 'Laufende Fälle anzeigen', closed: 'Beendete Fälle anzeigen' },
   statusChanges: {
     archive: {
       action: 'Fall archivieren',

@@ -8,15 +8,15 @@ export const entries: typeof en.entries = {
   confidential: 'Vertraulich',
   confidentialHint: 'Du, Fallführung und Leitung',
   conflictNotice:
-    'Der Eintrag wurde auch woanders geändert. Beide Versionen bleiben erhalten, bis du eine wählst.',
+    'Der Eintrag wurde auch an anderer Stelle geändert. Beide Versionen bleiben erhalten, bis du eine wählst.',
   date: 'Datum',
   delete: 'Eintrag löschen',
   deleted: 'Eintrag gelöscht',
   deletedVersion: 'Version {{number}} (gelöscht)',
   deleteLinkedMessage:
-    'Der Eintrag verschwindet aus der Akte und seine Zeit ({{duration}}) zählt nicht mehr. Die Doku zum Termin ist dann wieder offen.',
+    'Der Eintrag verschwindet aus der Fallakte und seine Zeit ({{duration}}) zählt nicht mehr. Die Doku zum Termin ist dann wieder offen.',
   deleteMessage:
-    'Der Eintrag verschwindet aus der Akte und seine Zeit ({{duration}}) zählt nicht mehr.',
+    'Der Eintrag verschwindet aus der Fallakte und seine Zeit ({{duration}}) zählt nicht mehr.',
   deleteTitle: 'Eintrag löschen?',
   detailTitle: 'Eintrag',
   discardDraft: 'Entwurf verwerfen',
@@ -32,18 +32,18 @@ export const entries: typeof en.entries = {
   editTitle: 'Eintrag bearbeiten',
   errors: {
     case_archived: 'Der Fall ist archiviert und lässt sich nicht mehr ändern.',
-    case_closed: 'Der Fall ist abgeschlossen und nimmt nichts Neues an.',
-    case_required: 'Bitte wähl einen Fall aus.',
+    case_closed: 'Der Fall ist beendet und nimmt nichts Neues an.',
+    case_required: 'Bitte wähle einen Fall aus.',
     draft_case_closed:
-      'Der Fall ist abgeschlossen und nimmt keine neuen Einträge an. Dein Text bleibt als Entwurf, bis die Leitung ihn wieder öffnet.',
+      'Der Fall ist beendet und nimmt keine neuen Einträge an. Dein Text bleibt als Entwurf, bis die Leitung ihn wieder aufnimmt.',
     draft_case_unavailable:
-      'Du hast keinen Zugriff mehr auf den Fall. Dein Text bleibt als Entwurf: Frag deine Leitung oder wähl einen anderen Fall.',
+      'Du hast keinen Zugriff mehr auf den Fall. Dein Text bleibt als Entwurf: Frag deine Leitung oder wähle einen anderen Fall.',
     entry_locked:
       'Der Eintrag ist unterschrieben oder abgerechnet und lässt sich nicht mehr ändern.',
     future_date:
       'Das Datum liegt in der Zukunft. Einen Termin dokumentierst du am selben Tag oder später.',
     invalid_reference: 'Der verknüpfte Termin oder das Ziel gehört nicht zu diesem Fall.',
-    text_required: 'Bitte schreib, was passiert ist.',
+    text_required: 'Bitte schreibe, was passiert ist.',
   },
   failedNotice:
     'Der Server hat deine letzte Änderung nicht angenommen. Sie liegt noch auf diesem Handy.',
@@ -59,9 +59,9 @@ export const entries: typeof en.entries = {
     otherDay: 'Der verknüpfte Termin ist für einen anderen Tag geplant: {{span}}.',
     remove: 'Verknüpfung lösen',
   },
-  locationDenied: 'Fallnah darf deinen Standort nicht nutzen. Du kannst den Ort eintippen.',
-  locationSaved: 'Standort gespeichert: {{lat}}, {{lng}}',
-  locationUnavailable: 'Standort nicht verfügbar',
+  locationDenied: 'Fallnah darf deine Position nicht nutzen. Du kannst den Ort eintippen.',
+  locationSaved: 'Position gespeichert: {{lat}}, {{lng}}',
+  locationUnavailable: 'Position nicht verfügbar',
   newTitle: 'Neuer Eintrag',
   noCase: 'Kein Fall gewählt',
   place: 'Ort',
@@ -69,11 +69,11 @@ export const entries: typeof en.entries = {
   previousEntry: 'Vorheriger Eintrag',
   readOnlyReasons: {
     archived: 'Der Fall ist archiviert. Seine Einträge lassen sich nur lesen.',
-    invoiced: 'Gesperrt: Der Eintrag gehört zu einer gestellten Rechnung.',
-    notAuthor: 'Ändern kann den Eintrag nur, wer ihn geschrieben hat, und die Leitung.',
+    invoiced: 'Gesperrt: Der Eintrag gehört zu einer ausgestellten Rechnung.',
+    notAuthor: 'Den Eintrag können nur die Leitung und die Person ändern, die ihn geschrieben hat.',
     signed: 'Gesperrt: Der Eintrag gehört zu einem unterschriebenen Leistungsnachweis.',
   },
-  removeLocation: 'Standort entfernen',
+  removeLocation: 'Position entfernen',
   resumeDraft: 'Weiterschreiben',
   save: 'Eintrag speichern',
   showReason: 'Grund anzeigen',
@@ -82,7 +82,7 @@ export const entries: typeof en.entries = {
   textPlaceholder: 'Beobachtungen, Absprachen, nächste Schritte',
   unavailableCase: 'Fall nicht mehr verfügbar',
   unsavedEdit: 'Offene Änderung',
-  useLocation: 'Aktuellen Standort verwenden',
+  useLocation: 'Aktuelle Position nutzen',
   version: 'Version {{number}}',
   warnings: {
     hoursExceeded:

@@ -5,13 +5,14 @@ export const files: typeof en.files = {
   add: 'Anhang hinzufügen',
   attach: 'Anhängen',
   cameraDenied:
-    'Fallnah darf die Kamera nicht verwenden. Erlaube es in den Einstellungen oder wähle ein vorhandenes Foto.',
+    'Fallnah darf die Kamera nicht nutzen. Erlaube es in den Einstellungen oder wähle ein vorhandenes Foto.',
   caption: 'Beschreibung',
   captionPlaceholder: 'Worum geht es? (optional)',
   discardMessage:
     'Sie ist noch nicht in der Fallakte und wird aus Fallnah gelöscht. Ein hier aufgenommenes Foto liegt nicht in deiner Galerie.',
   discardTitle: 'Datei verwerfen?',
-  emptyHint: 'Fotografiere einen Brief oder füge ein Dokument hinzu. Das geht auch ohne Netz.',
+  emptyHint:
+    'Fotografiere einen Brief oder füge ein Dokument hinzu. Das geht auch ohne Verbindung.',
   emptyReadOnlyHint: 'Diese Fallakte enthält keine Fotos oder Dokumente.',
   emptyTitle: 'Keine Anhänge',
   errors: {
@@ -33,7 +34,7 @@ export const files: typeof en.files = {
   listFailed: 'Die Anhänge ließen sich nicht laden. {{reason}}',
   noPreview: 'Keine Vorschau',
   noPreviewHint: 'Fallnah zeigt Fotos und PDFs. Öffne diese Datei in einer anderen App.',
-  offlineHint: 'Du bist offline. Frühere Anhänge erscheinen, sobald du wieder Netz hast.',
+  offlineHint: 'Du bist offline. Frühere Anhänge erscheinen, sobald du verbunden bist.',
   openElsewhere: 'In anderer App öffnen',
   queuedHint: 'Liegt verschlüsselt auf deinem Handy und wird automatisch hochgeladen.',
   removed: 'Anhang entfernt',
@@ -43,7 +44,7 @@ export const files: typeof en.files = {
   sourceHints: {
     camera: 'Landet nicht in deiner Galerie',
     document: 'PDF, Office oder Text, bis 15\u00A0MB',
-    library: 'Wird ohne Standortdaten abgelegt',
+    library: 'Wird ohne Positionsdaten abgelegt',
   },
   sources: { camera: 'Foto aufnehmen', document: 'Dokument wählen', library: 'Foto wählen' },
   unconfirmed: 'Noch nicht angehängt',

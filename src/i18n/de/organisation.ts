@@ -11,7 +11,7 @@ export const organisation: typeof en.organisation = {
     'Alle Arbeitszeitkonten werden mit den Feiertagen dieses Bundeslands neu berechnet, auch für vergangene Monate.',
   changeTitle: 'Auf {{value}} ändern?',
   errors: {
-    invalid_iban: 'Diese IBAN ist ungültig. Bitte prüf sie auf Tippfehler.',
+    invalid_iban: 'Diese IBAN ist ungültig. Bitte prüfe sie auf Tippfehler.',
     office_email_invalid: 'Gib eine E-Mail-Adresse wie name@example.org ein.',
     payment_term_invalid: 'Gib eine Anzahl Tage von 0 bis 365 ein.',
     position_invalid: 'Nutze deine aktuelle Position oder gib Koordinaten wie 51.5256, 7.4592 ein.',
@@ -24,7 +24,7 @@ export const organisation: typeof en.organisation = {
     editTitle: 'Jugendamt bearbeiten',
     email: 'E-Mail',
     emailHint: 'Optional. Hierhin kannst du Rechnungen senden.',
-    emptyHint: 'Leg das Amt an, das eure Fälle bewilligt und eure Rechnungen erhält.',
+    emptyHint: 'Lege das Amt an, das eure Fälle bewilligt und eure Rechnungen erhält.',
     emptyTitle: 'Noch keine Jugendämter',
     field: 'Jugendamt / Kostenträger',
     name: 'Name des Amts',
@@ -34,7 +34,7 @@ export const organisation: typeof en.organisation = {
     title: 'Jugendämter',
   },
   provider: {
-    hint: 'Rechnungen brauchen Anschrift, Steuernummer und IBAN. Bereits gestellte Rechnungen ändern sich nicht.',
+    hint: 'Rechnungen brauchen Anschrift, Steuernummer und IBAN. Bereits ausgestellte Rechnungen ändern sich nicht.',
     iban: 'IBAN',
     incomplete: 'Unvollständig – nötig für Rechnungen',
     name: 'Name des Trägers',
@@ -57,14 +57,14 @@ export const organisation: typeof en.organisation = {
     locationDenied:
       'Fallnah darf deine Position nicht nutzen. Du kannst die Koordinaten auch eingeben.',
     locationUnavailable:
-      'Position nicht verfügbar. Versuch es am Fenster noch einmal oder gib die Koordinaten ein.',
+      'Position nicht verfügbar. Versuche es am Fenster noch einmal oder gib die Koordinaten ein.',
     name: 'Name des Standorts',
     namePlaceholder: 'Zum Beispiel: Büro Nord',
     newTitle: 'Neuer Standort',
     position: 'Koordinaten',
-    positionHint: 'Gerade nicht vor Ort? Füg sie aus einer Karten-App ein.',
+    positionHint: 'Gerade nicht vor Ort? Füge sie aus einer Karten-App ein.',
     printHint:
-      'Druck den Code aus und häng ihn am Standort auf. Dein Team scannt ihn zum Einstempeln.',
+      'Drucke den Code aus und hänge ihn am Standort auf. Dein Team scannt ihn zum Einstempeln.',
     qrLabel: 'QR-Code für {{name}}',
     radius: 'Radius in Metern',
     radiusHint: 'In diesem Umkreis klappt das Einstempeln per Ortung.',
@@ -79,7 +79,7 @@ export const organisation: typeof en.organisation = {
     replaceTokenConfirm: 'Code ersetzen',
     replaceTokenHint: 'Falls der Aushang kopiert wurde',
     replaceTokenMessage:
-      'Der ausgehängte Code gilt dann nicht mehr. Druck den neuen aus und häng ihn auf.',
+      'Der ausgehängte Code gilt dann nicht mehr. Drucke den neuen aus und hänge ihn auf.',
     replaceTokenTitle: 'QR-Code ersetzen?',
     saved: 'Standort gespeichert',
     share: 'Zum Drucken teilen',

@@ -18,13 +18,12 @@ export const serviceRecords: typeof en.serviceRecords = {
     'Du kannst dein Handy weitergeben: Beim Verlassen des Unterschriftsfelds sperrt sich Fallnah.',
   locksEntries_one: 'Die Unterschrift sperrt diesen Eintrag.',
   locksEntries_other: 'Die Unterschrift sperrt diese {{count}} Einträge.',
-  needsConnection: 'Du bist offline. Zum Unterschreiben brauchst du Netz.',
+  needsConnection: 'Du bist offline. Zum Unterschreiben brauchst du eine Verbindung.',
   openPad: 'Unterschriftsfeld öffnen',
   pad: 'Unterschriftsfeld',
-  pendingEntries_one:
-    '1 Eintrag dieses Monats ist noch nicht gesendet. Danach kann unterschrieben werden.',
+  pendingEntries_one: '1 Eintrag dieses Monats muss vor der Unterschrift noch gesendet werden.',
   pendingEntries_other:
-    '{{count}} Einträge dieses Monats sind noch nicht gesendet. Danach kann unterschrieben werden.',
+    '{{count}} Einträge dieses Monats müssen vor der Unterschrift noch gesendet werden.',
   refusedEntries_one:
     '1 Eintrag dieses Monats ließ sich nicht senden. Kläre das vor der Unterschrift.',
   refusedEntries_other:
@@ -44,7 +43,7 @@ export const serviceRecords: typeof en.serviceRecords = {
     'Diese Einträge kamen nach der Unterschrift hinzu. Sie kommen auf einen Nachtrag.',
   title: 'Leistungsnachweis',
   total: '{{hours}} gesamt',
-  viewPdf: 'PDF ansehen',
+  viewPdf: 'PDF öffnen',
   visitCount_one: '1 Termin',
   visitCount_other: '{{count}} Termine',
 };

@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const sync: typeof en.sync = {
   allowNotifications: 'Mitteilungen erlauben',
   allSynced: 'Alles gesendet',
-  askManager: 'Sprich mit deiner Leitung und versuch es dann erneut.',
+  askManager: 'Sprich mit deiner Leitung und versuche es dann erneut.',
   attentionCount_one: '1 zu klären',
   attentionCount_other: '{{count}} zu klären',
   blockedHint: 'Wartet, bis du die zugehörige Änderung oben geklärt hast.',
@@ -64,7 +64,7 @@ export const sync: typeof en.sync = {
       'Was du hier geschrieben oder geändert hast, liegt nur auf diesem Handy und wird endgültig gelöscht.',
   },
   discardTitle: 'Endgültig verwerfen?',
-  emptyHint: 'Was du ohne Netz speicherst, wartet hier, bis es gesendet ist.',
+  emptyHint: 'Was du ohne Verbindung speicherst, wartet hier, bis es gesendet ist.',
   emptyTitle: 'Alles ist gesendet',
   kinds: {
     appointment: 'Termin',
@@ -77,13 +77,13 @@ export const sync: typeof en.sync = {
   lastSync: 'Zuletzt synchronisiert',
   noAccessReason: 'Kein Zugriff: Du darfst diese Änderung nicht mehr vornehmen.',
   offlineNotice:
-    'Du bist offline. Schreib einfach weiter: Einträge werden gesendet, sobald du wieder Netz hast.',
+    'Du bist offline. Schreibe einfach weiter: Einträge werden gesendet, sobald du verbunden bist.',
   openOutbox: 'Postausgang öffnen',
   outbox: 'Postausgang',
   overdueNotice:
     'Manches wartet seit über vier Stunden. Bis es gesendet ist, liegt es nur auf diesem Handy.',
   pendingCount: '{{count}} nicht gesendet',
-  reminderBody: 'Öffne und entsperre Fallnah, sobald du Netz hast.',
+  reminderBody: 'Öffne und entsperre Fallnah, sobald du eine Verbindung hast.',
   reminderHint:
     'Gesperrt kann Fallnah nichts senden. Mit Mitteilungen erinnert dich die App nach vier Stunden an Ungesendetes.',
   reminderTitle: 'Es ist noch nicht alles gesendet',

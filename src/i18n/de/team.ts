@@ -12,7 +12,7 @@ export const team: typeof en.team = {
     replaceHint: 'Bei neuem Handy oder verlorenem Code',
     replaceInviteMessage: 'Der bisherige Code gilt dann nicht mehr.',
     replaceMessage:
-      '{{name}} wird auf allen Handys abgemeldet, frühere Codes gelten nicht mehr. Nicht Gesendetes wird erst nach erneuter Anmeldung auf demselben Handy gesendet.',
+      '{{name}} wird auf allen Handys abgemeldet, frühere Codes gelten nicht mehr. Offene Änderungen werden erst nach erneuter Anmeldung auf demselben Handy gesendet.',
     replaceOwnMessage:
       'Du bleibst hier angemeldet, bis der Code verwendet wird. Sende vorher alles, was noch nicht gesendet ist.',
     replaceTitle: 'Neuen Anmeldecode erstellen?',
@@ -42,9 +42,9 @@ export const team: typeof en.team = {
   invite: {
     action: 'Einladen',
     duplicate:
-      '{{name}} hat schon ein Konto. Ist es dieselbe Person, erstell den Code dort, damit Fälle und Stunden zusammenbleiben.',
+      '{{name}} hat schon ein Konto. Ist es dieselbe Person, erstelle den Code dort, damit Fälle und Stunden zusammenbleiben.',
     expired: 'Code abgelaufen',
-    hint: 'Du erhältst einen QR-Code zum Zeigen oder Senden. Er gilt einmalig und 7 Tage lang.',
+    hint: 'Du erhältst einen QR-Code zum Zeigen oder Senden. Er ist 7 Tage gültig und funktioniert einmal.',
     openMember: 'Konto öffnen',
     submit: 'Anmeldecode erstellen',
     targetHint: 'Optional. Gilt ab der ersten Anmeldung, Montag bis Freitag.',
@@ -68,7 +68,7 @@ export const team: typeof en.team = {
     noCostRate: 'Nicht festgelegt',
     saved: 'Änderungen gespeichert',
     timeAccount: 'Arbeitszeitkonto',
-    worked: 'Gearbeitet',
+    worked: 'Ist-Arbeitszeit',
   },
   name: 'Name',
   namePlaceholder: 'Vor- und Nachname',

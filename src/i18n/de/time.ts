@@ -14,7 +14,7 @@ export const time: typeof en.time = {
     kind: 'Art der Abwesenheit',
     lastDay: 'Letzter Tag',
     next: 'Geplant: {{kind}}, {{range}}',
-    nonePlanned: 'Nichts geplant',
+    nonePlanned: 'Keine geplant',
     offline: 'Du bist offline. Die Liste kann veraltet sein; Änderungen brauchen eine Verbindung.',
     past: 'Vergangen',
     remove: '{{kind}}, {{range}} entfernen',
@@ -104,9 +104,9 @@ export const time: typeof en.time = {
     already_on_break: 'Du warst schon in der Pause.',
     clock_event_id_reused: 'Das wurde schon mit anderen Zeiten erfasst.',
     clock_event_out_of_order:
-      'Die Zeit liegt vor deiner letzten Buchung. Prüf Datum und Uhrzeit deines Handys.',
+      'Die Zeit liegt vor deiner letzten Buchung. Prüfe Datum und Uhrzeit deines Handys.',
     clock_storage_full:
-      'Nicht erfasst: Der Speicher deines Handys ist voll. Schaff Platz und versuch es noch einmal.',
+      'Nicht erfasst: Der Speicher deines Handys ist voll. Schaffe Platz und versuche es noch einmal.',
     correction_reason_required: 'Bitte gib einen Grund an.',
     invalid_break:
       'Pausen müssen zwischen Beginn und Ende liegen und dürfen sich nicht überschneiden.',
@@ -115,14 +115,15 @@ export const time: typeof en.time = {
     outside_site_radius: 'Du warst nicht im Umkreis eines Standorts.',
     session_end_before_start: 'Das Ende muss nach dem Beginn liegen.',
     session_end_in_future: 'Das Ende darf nicht in der Zukunft liegen.',
-    session_end_required: 'Du warst über 16 Stunden eingestempelt. Trag das tatsächliche Ende ein.',
+    session_end_required:
+      'Du warst über 16 Stunden eingestempelt. Trage das tatsächliche Ende ein.',
     session_overlap: 'Das überschneidet sich mit einer anderen erfassten Arbeitszeit.',
     session_removed: 'Diese Arbeitszeit wurde inzwischen entfernt.',
     session_too_long: 'Eine Arbeitszeit kann höchstens 24 Stunden dauern.',
     site_code_replaced: 'Dieser Standort-Code wurde durch einen neuen ersetzt.',
     site_removed: 'Dieser Standort wurde entfernt.',
     site_required: 'Zum Einstempeln brauchst du einen Standort-Code oder eine Ortung.',
-    time_in_future: 'Die Zeit liegt in der Zukunft. Prüf Datum und Uhrzeit deines Handys.',
+    time_in_future: 'Die Zeit liegt in der Zukunft. Prüfe Datum und Uhrzeit deines Handys.',
     too_many_breaks: 'Bis zum Ausstempeln sind höchstens 50 Pausen möglich.',
     unknown_site_code: 'Das ist kein aktueller Code eines eurer Standorte.',
   },
@@ -133,7 +134,7 @@ export const time: typeof en.time = {
     emptyHint: 'Stunden erscheinen hier, sobald ein Termin dokumentiert ist.',
     emptyTitle: 'Keine Stunden im {{month}}',
     formerCase: 'Früherer Fall',
-    memberTitle: 'Stunden je Fall',
+    memberTitle: 'Stunden pro Fall',
     offline: 'Du bist offline. Du siehst die Stunden, die dieses Handy kennt.',
     summary_one: '{{hours}} in 1 Fall im {{month}}',
     summary_other: '{{hours}} in {{count}} Fällen im {{month}}',
@@ -143,7 +144,7 @@ export const time: typeof en.time = {
     denied: 'Die Ortung ist nicht erlaubt. Du stempelst mit dem QR-Code des Standorts ein.',
     outside:
       'Du bist {{distance}} von {{site}} entfernt. Stemple im Umkreis von {{radius}} ein oder scanne den QR-Code.',
-    unavailable: 'Ortung nicht möglich',
+    unavailable: 'Position nicht verfügbar',
   },
   missingEnd: {
     action: 'Ende eintragen',
@@ -152,9 +153,9 @@ export const time: typeof en.time = {
       'Du hast nicht ausgestempelt ({{start}}). Diese Zeit zählt erst, wenn du ihr Ende einträgst.',
   },
   noSessions: 'Heute noch keine Arbeitszeit',
-  noSessionsHint: 'Einstempeln vergessen? Trag die Zeit nach.',
+  noSessionsHint: 'Einstempeln vergessen? Trage die Zeit nach.',
   noSites: {
-    action: 'Standort anlegen',
+    action: 'Standort hinzufügen',
     managerHint: 'Zum Einstempeln braucht ihr einen Standort, etwa euer Büro.',
     workerHint: 'Zum Einstempeln braucht ihr einen Standort. Bitte deine Leitung, einen anzulegen.',
   },

@@ -30,9 +30,9 @@ export const today: typeof en.today = {
   },
   nextWeek: 'Nächste Woche',
   noCasesManagerHint:
-    'Es gibt noch keinen laufenden Fall. Leg einen an, dann könnt ihr Termine planen und dokumentieren.',
+    'Es gibt noch keinen laufenden Fall. Lege einen an, dann könnt ihr Termine planen und dokumentieren.',
   noCasesWorkerHint:
-    'Dir ist kein laufender Fall zugewiesen. Sobald deine Leitung das tut, kannst du hier Termine planen und dokumentieren.',
+    'Dir ist kein laufender Fall zugewiesen. Sobald deine Leitung dir einen zuweist, kannst du hier Termine planen und dokumentieren.',
   nothingOpenHint: 'Ein Termin steht hier ab seinem Beginn, bis du den Eintrag geschrieben hast.',
   nothingOpenTitle: 'Alles ist dokumentiert',
   oldest: 'Ältester: {{date}}, {{name}}',

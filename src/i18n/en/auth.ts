@@ -1,5 +1,5 @@
 export const auth = {
-  cameraDenied: 'Fallnah may not use the camera',
+  cameraDenied: 'Fallnah has no access to the camera',
   checkingCode: 'Checking code …',
   codeHint: '20 letters and digits, shown under the QR code.',
   codeLabel: 'Sign-in code',

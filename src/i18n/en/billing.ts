@@ -61,7 +61,7 @@ export const billing = {
   reviewCase: 'Review {{name}}',
   reviewed: 'Reviewed',
   reviewedCount: '{{reviewed}} of {{total}} reviewed',
-  roundingHint: 'Each position is rounded to the cent.',
+  roundingHint: 'Each line item is rounded to the cent.',
   showInvoices: 'Show invoices',
   signature: {
     partlySigned: 'Partly signed',

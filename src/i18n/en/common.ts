@@ -33,11 +33,11 @@ export const common = {
   edit: 'Edit',
   errors: {
     amount_ambiguous:
-      'Unclear whether this separates thousands or decimals. Write 1265 or 1265,00.',
-    amount_invalid: 'Enter an amount such as 62,50.',
+      'Unclear whether this separates thousands or decimals. Write 1265 or 1265.00.',
+    amount_invalid: 'Enter an amount such as 62.50.',
     content_too_large: 'This is too large to send.',
-    hours_ambiguous: 'Unclear whether these are minutes or decimals. Write 19:30 or 19,5.',
-    hours_invalid: 'Enter hours such as 19,5 or 19:30.',
+    hours_ambiguous: 'Unclear whether these are minutes or decimals. Write 19:30 or 19.5.',
+    hours_invalid: 'Enter hours such as 19.5 or 19:30.',
     invalid_input: 'The server did not accept one of the details. Please check them.',
     no_access: 'No access',
     required: 'Please fill this in.',

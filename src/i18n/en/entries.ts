@@ -51,7 +51,7 @@ export const entries = {
     otherDay: 'The linked visit is planned for another day: {{span}}.',
     remove: 'Remove link',
   },
-  locationDenied: 'Fallnah may not use your location. You can type the place instead.',
+  locationDenied: 'Fallnah has no access to your location. You can type the place instead.',
   locationSaved: 'Location saved: {{lat}}, {{lng}}',
   locationUnavailable: 'Location unavailable',
   newTitle: 'New entry',

@@ -3,7 +3,7 @@ export const files = {
   add: 'Add attachment',
   attach: 'Attach',
   cameraDenied:
-    'Fallnah may not use the camera. Allow it in Settings, or choose an existing photo.',
+    'Fallnah has no access to the camera. Allow it in Settings, or choose an existing photo.',
   caption: 'Caption',
   captionPlaceholder: 'What does it show? (optional)',
   discardMessage:

@@ -92,7 +92,7 @@ export const invoices = {
     voidSuccess: 'Payment voided',
     voidTitle: 'Void this payment?',
   },
-  positions: 'Positions',
+  positions: 'Line items',
   received: 'Received',
   reviewMonth: 'Review the month',
   showOpen: 'Show open',

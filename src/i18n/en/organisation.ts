@@ -52,7 +52,8 @@ export const organisation = {
     emptyHint: 'Your team needs a site to clock in, by its QR code or by location.',
     emptyTitle: 'No sites yet',
     fileName: 'site-code.png',
-    locationDenied: 'Fallnah may not use your location. You can enter the coordinates instead.',
+    locationDenied:
+      'Fallnah has no access to your location. You can enter the coordinates instead.',
     locationUnavailable: 'Location unavailable. Try again near a window, or enter the coordinates.',
     name: 'Name of the site',
     namePlaceholder: 'For example: North office',
