@@ -35,6 +35,7 @@ export const files: typeof en.files = {
   noPreview: 'Keine Vorschau',
   noPreviewHint: 'Fallnah zeigt Fotos und PDFs. Öffne diese Datei in einer anderen App.',
   offlineHint: 'Du bist offline. Frühere Anhänge erscheinen, sobald du verbunden bist.',
+  openAttachments: 'Anhänge öffnen',
   openElsewhere: 'In anderer App öffnen',
   queuedHint: 'Liegt verschlüsselt auf deinem Handy und wird automatisch hochgeladen.',
   removed: 'Anhang entfernt',

@@ -29,6 +29,7 @@ export const files = {
   noPreview: 'No preview',
   noPreviewHint: 'Fallnah shows photos and PDFs. Open this file in another app.',
   offlineHint: 'You are offline. Earlier attachments appear once you are connected.',
+  openAttachments: 'Open attachments',
   openElsewhere: 'Open in another app',
   queuedHint: 'Stored encrypted on your phone. It is uploaded automatically.',
   removed: 'Attachment removed',

@@ -7,6 +7,7 @@ import { Button, Card, Column, IconTile, Pill, Row, Typography } from '@/compone
 import { Notice, SyncPill } from '@/components/molecules';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
+import { isUnconfirmed } from '@/sync/attachmentQueue';
 import { isBlocked, type UnsentChange } from '@/sync/unsentChanges';
 
 import { describeOperation } from './describeOperation';
@@ -24,19 +25,28 @@ export function ChangeCard({ change, refusedChanges }: Props): ReactNode {
   const { errorCode = 'unknown', operation, state } = change;
   const { detail, icon, kindLabel, title } = describeOperation(operation, casesById);
   const entry = operation.kind === 'entry' ? operation.entry : undefined;
-  const isFailed = state === 'failed';
+  // A file whose case is gone cannot be confirmed there, so it is handled like a failure.
+  const unconfirmedFile =
+    operation.kind === 'attachment' && isUnconfirmed(change) && casesById.has(operation.caseId)
+      ? operation
+      : undefined;
+  const isFailed = state === 'failed' && !unconfirmedFile;
 
   return (
     <Card>
       <Row>
-        <IconTile icon={icon} tone={STATE_TONES[state]} />
+        <IconTile icon={icon} tone={unconfirmedFile ? 'warning' : STATE_TONES[state]} />
         <Column gap={2} grow>
           <Typography variant="strong">{title}</Typography>
           <Typography color="muted" variant="caption">{`${kindLabel} · ${detail}`}</Typography>
         </Column>
       </Row>
       <Row gap={6} wrap>
-        <SyncPill state={state} />
+        {unconfirmedFile ? (
+          <Pill icon={icon} label={t('files.unconfirmed')} tone="warning" />
+        ) : (
+          <SyncPill state={state} />
+        )}
         {entry?.confidential && (
           <Pill icon={Lock} label={t('entries.confidential')} tone="danger" />
         )}
@@ -48,6 +58,18 @@ export function ChangeCard({ change, refusedChanges }: Props): ReactNode {
         </Typography>
       )}
       {isFailed && <FailureActions change={change} />}
+      {unconfirmedFile && (
+        <Button
+          label={t('files.openAttachments')}
+          onPress={() =>
+            navigation.navigate('CaseDetail', {
+              caseId: unconfirmedFile.caseId,
+              segment: 'attachments',
+            })
+          }
+          variant="soft"
+        />
+      )}
       {state === 'pending' && isBlocked(change, refusedChanges) && (
         <Typography color="muted" variant="caption">
           {t('sync.blockedHint')}

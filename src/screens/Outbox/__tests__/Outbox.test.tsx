@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { pressButton, typeEntryText } from '@test/actions';
 import { buildAppointment, buildCase, buildEntry, CASE_ID, NOW } from '@test/factories';
+import { buildPickedFile } from '@test/fakeFiles';
 import { advanceTime, renderApp, runAndSettle } from '@test/renderApp';
 
 const ATTACHMENT_OPERATION = {
@@ -201,4 +202,34 @@ it('asks for the notification permission only once work waits offline', async ()
   await runAndSettle(() => phone.setConnected(false));
 
   expect(phone.device.permissions.request.mock.calls).toEqual([['notifications']]);
+});
+
+describe('a file that is picked but not confirmed', () => {
+  async function openOutboxWithUnconfirmedFile() {
+    const { phone, restartApp, user } = await renderApp();
+    await runAndSettle(() => phone.setConnected(false));
+    await runAndSettle(() => phone.openLink(`fallnah://cases/${CASE_ID}`));
+    await user.press(await screen.findByRole('radio', { name: 'Attachments' }));
+    await pressButton(user, 'Add attachment');
+    await pressButton(user, /Choose a document/);
+    await runAndSettle(() => phone.closePicker(buildPickedFile()));
+    await restartApp();
+    await pressButton(user, '1 needs attention');
+    return user;
+  }
+
+  it('is not shown as refused', async () => {
+    await openOutboxWithUnconfirmedFile();
+
+    expect(screen.getByText('Not attached yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Not accepted')).toBeNull();
+  });
+
+  it('leads to the attachments of its case', async () => {
+    const user = await openOutboxWithUnconfirmedFile();
+
+    await pressButton(user, 'Open attachments');
+
+    expect(screen.getByRole('radio', { name: 'Attachments' })).toBeChecked();
+  });
 });
