@@ -48,7 +48,7 @@ test('the hours of a cancelled invoice return as an unreviewed line', async ({ p
   await phone.pressButton('Issue cancellation');
   await expect(phone.getButton(/Cancelled by \d{4}-0002/)).toBeVisible();
   await phone.pressButton('Back');
-  await phone.page.getByRole('radio', { name: 'To bill' }).click();
+  await phone.selectOption('To bill');
 
   await expect(phone.getText('7:15 h × €62.50')).toBeVisible();
   await expect(phone.getText('0 of 1 reviewed')).toBeVisible();

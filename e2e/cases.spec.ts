@@ -16,6 +16,7 @@ test.beforeEach(async ({ phone, provider }) => {
 
 test('check 4: a new case with two approval periods is listed and shows the current grant', async ({
   phone,
+  provider,
 }) => {
   const { page } = phone;
   await phone.openTab('Cases');
@@ -24,9 +25,9 @@ test('check 4: a new case with two approval periods is listed and shows the curr
   await phone.fillField('Client reference', 'N-51.3-0412');
   await page.getByRole('combobox', { name: 'Type of help' }).selectOption('Family support (§ 31)');
   await phone.pressButton(/^Welfare office/);
-  await page.getByRole('radio', { name: 'Jugendamt Nord' }).click();
+  await phone.selectOption('Jugendamt Nord');
   await phone.pressButton(/^Case lead/);
-  await page.getByRole('radio', { name: 'Lena Brandt' }).click();
+  await phone.selectOption('Lena Brandt');
   await phone.pickDateTime('Start date', '2020-01-01');
   await phone.pickDateTime('End date', '2020-12-31');
   await phone.fillField('Hours per month', '20');
@@ -40,6 +41,11 @@ test('check 4: a new case with two approval periods is listed and shows the curr
   await expect(phone.getText('0:00 of 16:30 h')).toBeVisible();
   await phone.pressButton('Back');
   await expect(phone.getButton(/Familie Yılmaz/)).toBeVisible();
+  const { cases } = await provider.admin.callApi('GET /sync/snapshot');
+  expect(cases.find(({ name }) => name === 'Familie Yılmaz').approvalPeriods).toMatchObject([
+    { endDate: '2020-12-31', grantedMinutesPerMonth: 1200, startDate: '2020-01-01' },
+    { endDate: '2098-12-31', grantedMinutesPerMonth: 990, startDate: '2021-01-01' },
+  ]);
 });
 
 test('check 7: an archived case leaves the worker’s list and is in the managers’ archive', async ({
@@ -55,16 +61,14 @@ test('check 7: an archived case leaves the worker’s list and is in the manager
   await chooseCaseAction(phone, 'Archive case');
   await phone.pressButton('Archive case');
 
+  await expect(workerPhone.getText('No cases assigned')).toBeVisible();
+  await expect(workerPhone.getButton('Archive')).toHaveCount(0);
   await phone.pressButton('Back');
   await expect(phone.getText('No active cases')).toBeVisible();
   await phone.pressButton('Archive');
   await expect(phone.getText('Familie Nowak')).toBeVisible();
-  await workerPhone.page.goto(`/?link=fallnah://cases/${provider.caseFile.id}`);
+  await workerPhone.openLink(`fallnah://cases/${provider.caseFile.id}`);
   await expect(workerPhone.getText('No access')).toBeVisible();
-  await workerPhone.pressButton('Back');
-  await workerPhone.openTab('Cases');
-  await expect(workerPhone.getText('No cases assigned')).toBeVisible();
-  await expect(workerPhone.getButton('Archive')).toHaveCount(0);
 });
 
 test('check 8: opening a case adds the user and the time to its access log', async ({
@@ -74,10 +78,13 @@ test('check 8: opening a case adds the user and the time to its access log', asy
 }) => {
   const workerPhone = await phoneFactory();
   await workerPhone.signIn(provider.worker);
+  const earliestMs = Date.now();
   await workerPhone.openCase();
   await expect(workerPhone.getText('No entries yet')).toBeVisible();
   const { items } = await provider.admin.callApi(`GET /cases/${provider.caseFile.id}/access-log`);
   const { at } = items.find(({ userId }) => userId === provider.worker.userId);
+  expect(Date.parse(at)).toBeGreaterThanOrEqual(earliestMs);
+  expect(Date.parse(at)).toBeLessThanOrEqual(Date.now());
   const expectedTime = DateTime.fromISO(at, { zone: 'Europe/Berlin' }).toFormat('HH:mm');
 
   await chooseCaseAction(phone, 'Access log');

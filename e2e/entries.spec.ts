@@ -19,6 +19,7 @@ test('check 2: an entry saved in flight mode is pending, then syncs by itself', 
   await phone.setState({ network: 'online' });
 
   await expect(phone.getButton(/Practised the morning routine/)).toContainText('Synced');
+  await expect(phone.getText('Pending')).toHaveCount(0);
   const { items } = await provider.admin.callApi(`GET /cases/${provider.caseFile.id}/entries`);
   expect(items).toMatchObject([{ durationMinutes: 45, text: 'Practised the morning routine.' }]);
 });
@@ -30,6 +31,8 @@ test('check 3: the stepper offers 45 or 60 minutes for a 50-minute visit', async
   await phone.pressButton('15 minutes more');
 
   await expect(phone.getText('1 h')).toBeVisible();
+  await phone.pressButton('15 minutes less');
+  await expect(phone.getText('45 min')).toBeVisible();
 });
 
 test('check 5: a confidential entry is hidden from another worker and shown to the manager', async ({
@@ -54,6 +57,9 @@ test('check 5: a confidential entry is hidden from another worker and shown to t
   await expect(managerPhone.getText('Child protection consultation.')).toBeVisible();
   await expect(colleaguePhone.getText('Visible to the whole team.')).toBeVisible();
   await expect(colleaguePhone.getText('Child protection consultation.')).toHaveCount(0);
+  const storedData = await colleaguePhone.page.evaluate(() => JSON.stringify(localStorage));
+  expect(storedData).toContain('Visible to the whole team.');
+  expect(storedData).not.toContain('Child protection consultation.');
 });
 
 test('a visit planned and documented offline leads to the next open visit, and both sync', async ({

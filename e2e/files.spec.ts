@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import type { Phone } from './support/phone';
 
 import { expect, test } from './support/fixtures';
+import { readSharedFile } from './support/sharing';
 
 async function drawSignature({ page }: Phone) {
   const { x, y } = await page.getByTestId('signature-pad').boundingBox();
@@ -33,13 +33,9 @@ test('check 6: signing stores a PDF and locks the included entries', async ({
 
   await phone.pressButton('View PDF');
   await expect(phone.page.getByTestId('pdf-view')).toBeVisible();
-  const [download] = await Promise.all([
-    phone.page.waitForEvent('download'),
-    phone.pressButton('Share'),
-  ]);
-  const pdfSha256 = createHash('sha256')
-    .update(await readFile(await download.path()))
-    .digest('hex');
+  const pdf = await readSharedFile(phone, 'Share');
+  expect(pdf.toString('latin1', 0, 5)).toBe('%PDF-');
+  const pdfSha256 = createHash('sha256').update(pdf).digest('hex');
   const { records } = await provider.admin.callApi(
     `GET /cases/${entry.caseId}/service-records/${entry.date.slice(0, 7)}`,
   );
@@ -50,6 +46,9 @@ test('check 6: signing stores a PDF and locks the included entries', async ({
   await phone.pressButton(/Planned the week together/);
   await expect(phone.getText(/part of a signed service record/)).toBeVisible();
   await expect(phone.getButton('Edit')).toBeHidden();
+  await expect(
+    provider.createEntry({ text: 'Changed after signing.', version: entry.version }, entry.id),
+  ).rejects.toThrow('entry_locked');
 });
 
 test('a photo attached in flight mode survives a restart and uploads by itself', async ({
@@ -60,7 +59,7 @@ test('a photo attached in flight mode survives a restart and uploads by itself',
   await phone.signIn(provider.worker);
   await phone.setState({ network: 'offline' });
   await phone.openCase();
-  await page.getByRole('radio', { name: 'Attachments' }).click();
+  await phone.selectOption('Attachments');
   await phone.pressButton('Add attachment');
   const buffer = await page.screenshot();
   const [chooser] = await Promise.all([
@@ -72,7 +71,7 @@ test('a photo attached in flight mode survives a restart and uploads by itself',
   await phone.pressButton('Attach');
   await page.reload();
   await phone.openCase();
-  await page.getByRole('radio', { name: 'Attachments' }).click();
+  await phone.selectOption('Attachments');
   await expect(phone.getButton(/^Letter from the school/)).toContainText('Pending');
 
   await phone.setState({ network: 'online' });

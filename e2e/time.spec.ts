@@ -32,7 +32,24 @@ test('check 9: without location permission only the site QR is offered, and it c
     .toMatchObject([{ end: null, method: 'qr', siteId: site.id }]);
 });
 
-test('check 10: a break reminder appears after 6 hours without a break', async ({
+test('check 10: clocking in schedules a break notification for 6 hours later', async ({
+  phone,
+  provider,
+}) => {
+  await createSite(provider);
+  await phone.signIn(provider.worker);
+  await phone.openTab('Time');
+
+  await phone.pressButton('Locate once');
+
+  await expect.poll(() => fetchWorkerSessions(provider)).toHaveLength(1);
+  const [{ start }] = await fetchWorkerSessions(provider);
+  await expect
+    .poll(() => phone.page.evaluate(() => JSON.parse(localStorage.getItem('notification/break'))))
+    .toMatchObject({ timestampMs: Date.parse(start) + 6 * 3_600_000, title: 'Time for a break' });
+});
+
+test('check 10: without notifications a banner appears after 6 hours without a break', async ({
   phone,
   provider,
 }) => {

@@ -52,6 +52,10 @@ export class Phone {
     await this.page.evaluate((value) => globalThis.phoneControls.scanCode(value), code);
   }
 
+  async selectOption(name: string) {
+    await this.page.getByRole('radio', { name }).click();
+  }
+
   async setState(changes: Partial<PhoneState>) {
     await this.page.evaluate((value) => globalThis.phoneControls.setState(value), changes);
   }

@@ -46,7 +46,7 @@ export async function getDatabaseUrl() {
 /** Runs `fallnah create-organisation` and returns the admin's sign-in code. */
 export async function createOrganisation(): Promise<string> {
   const { stdout } = await promisify(execFile)(
-    'server/.venv/bin/fallnah',
+    '.venv/bin/fallnah',
     [
       'create-organisation',
       '--name',
@@ -56,7 +56,8 @@ export async function createOrganisation(): Promise<string> {
       '--state',
       'NW',
     ],
-    { env: { ...process.env, DATABASE_URL: await getDatabaseUrl() } },
+    // `poetry -C server install` can write a shebang that is relative to `server`.
+    { cwd: 'server', env: { ...process.env, DATABASE_URL: await getDatabaseUrl() } },
   );
   return stdout.trim().split('\n').at(-1);
 }
