@@ -1,7 +1,6 @@
 import psycopg
 import pytest
 import time_machine
-from sqlalchemy import event
 
 from fallnah.billing import queries
 from fallnah.changes import CHANGE_CHANNEL, Change
@@ -27,6 +26,7 @@ from tests.billing.helpers import (
 )
 from tests.concurrency import TIMEOUT_SECONDS
 from tests.factories import build_entry_body, insert_row, update_row
+from tests.statements import record_statements
 
 
 async def get_lock_reasons(client, case):
@@ -191,17 +191,11 @@ async def test_query_count_does_not_grow_with_the_case_count(app, manager_client
         for _ in range(case_count):
             await create_billable_case(worker)
         await review_all_lines(manager_client)
-        statements = []
-
-        def record_statement(*arguments):
-            statements.append(arguments)
-
-        event.listen(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
-        await get_lines(manager_client)
-        await create_invoices(manager_client)
-        await list_invoices(manager_client)
-        await manager_client.get(f"/billing/{MONTH}/export")
-        event.remove(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+        with record_statements(app) as statements:
+            await get_lines(manager_client)
+            await create_invoices(manager_client)
+            await list_invoices(manager_client)
+            await manager_client.get(f"/billing/{MONTH}/export")
         return len(statements)
 
     assert await count_queries(2) == await count_queries(6)

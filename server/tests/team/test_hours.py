@@ -1,9 +1,9 @@
 import datetime as dt
 
 import pytest
-from sqlalchemy import event
 
 from tests.factories import create_case, create_entry, create_organisation, create_user, update_row
+from tests.statements import record_statements
 from tests.time_tracking.helpers import parse_local_time, post_absence
 
 MARCH_31 = dt.date(2026, 3, 31)
@@ -76,13 +76,8 @@ async def test_team_lists_the_absences_that_overlap_the_month(manager_client, wo
 @pytest.mark.parametrize("path", ["/me/hours", "/team/hours"])
 async def test_hours_take_one_query_after_authentication(app, manager_client, manager, case, path):
     await create_entry(case, manager, date=MARCH_31)
-    statements = []
 
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
-    await manager_client.get(f"{path}?month=2026-03")
-    event.remove(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+    with record_statements(app) as statements:
+        await manager_client.get(f"{path}?month=2026-03")
 
     assert len(statements) == 2
