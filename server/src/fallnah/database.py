@@ -1,12 +1,24 @@
 """Engine creation and the per-request transaction."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
+from uuid import UUID
 
 from asyncpg import InterfaceError, PostgresError
 from fastapi import Depends, Request
-from sqlalchemy import URL, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    CursorResult,
+    Executable,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    literal,
+    make_url,
+)
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -14,6 +26,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 10
+# The API has more distinct statements than the default of 100 per connection.
+PREPARED_STATEMENT_COUNT = 300
 
 # SQLAlchemy does not wrap the exceptions that asyncpg raises while it connects.
 STORAGE_ERRORS = (DBAPIError, InterfaceError, OSError, PoolTimeoutError, PostgresError)
@@ -26,10 +40,15 @@ def build_driver_url(database_url: str, driver: str) -> URL:
 def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        # asyncpg accepts libpq parameters such as sslmode only as part of a DSN.
-        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            # asyncpg accepts libpq parameters such as sslmode only as part of a DSN.
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_COUNT,
+        },
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters contain entry text, which must not appear in exception messages.
         hide_parameters=True,
@@ -38,8 +57,10 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 @asynccontextmanager
 async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
-    async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
+    """Commit on exit. After an exception, closing the session rolls back."""
+    async with AsyncSession(engine, expire_on_commit=False) as session:
         yield session
+        await session.commit()
 
 
 @asynccontextmanager
@@ -51,6 +72,19 @@ async def begin_standalone_transaction(database_url: str) -> AsyncIterator[Async
             yield session
     finally:
         await engine.dispose()
+
+
+def build_id_filter(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Match ids through one array parameter. IN would prepare a new statement for each length."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+async def execute_core(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> CursorResult[*tuple[Any, ...]]:
+    """Execute in session's transaction without the ORM layer: no entities and no autoflush."""
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
 
 
 async def begin_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:

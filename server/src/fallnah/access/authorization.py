@@ -1,16 +1,18 @@
 from dataclasses import dataclass, replace
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fallnah.access.caller import Caller
-from fallnah.access.log import log_access
+from fallnah.access.caller import Caller, CallerPlaceholder
+from fallnah.access.log import build_log_parameters, build_log_statement
 from fallnah.access.policy import build_case_filter
-from fallnah.changes import publish_change
+from fallnah.changes import CASE_MEMBER_IDS, CASE_NOTIFICATION
+from fallnah.database import execute_core
 from fallnah.errors import NoAccessError, RuleViolationError
 from fallnah.models.access_log import AccessAction
-from fallnah.models.cases import Case, CaseAssignment, CaseStatus
+from fallnah.models.cases import Case, CaseStatus
 
 
 @dataclass(frozen=True, slots=True)
@@ -23,6 +25,19 @@ class AuthorizedCase:
     caller: Caller
 
 
+@cache
+def build_authorization_query(caller: CallerPlaceholder, *, is_edit: bool) -> Executable:
+    """Select, log and announce in one round trip. If no case matches, none of them happens."""
+    case_query = select(Case.id, Case.status, CASE_MEMBER_IDS.label("member_ids")).where(
+        Case.id == bindparam("requested_case_id"), build_case_filter(caller)
+    )
+    if is_edit:
+        case_query = case_query.add_columns(CASE_NOTIFICATION)
+    authorized_case = case_query.cte("authorized_case")
+    log_row = build_log_statement(authorized_case.c.id).cte("log_row")
+    return select(authorized_case).add_cte(log_row)
+
+
 async def authorize_case(
     session: AsyncSession,
     caller: Caller,
@@ -32,27 +47,15 @@ async def authorize_case(
     allow_archived_edit: bool = False,
 ) -> AuthorizedCase:
     """Check that caller may access the case, log the access and announce an edit to its members."""
-    assigned_worker_ids = (
-        select(func.array_agg(CaseAssignment.worker_id))
-        .where(CaseAssignment.case_id == Case.id)
-        .label("assigned_worker_ids")
-    )
-    result = await session.execute(
-        select(Case.status, Case.case_lead_id, assigned_worker_ids).where(
-            Case.id == case_id, build_case_filter(caller)
-        )
-    )
-    row = result.one_or_none()
+    query = build_authorization_query(caller.placeholder, is_edit=action == "edit")
+    parameters = build_log_parameters(caller, action) | {"requested_case_id": case_id}
+    row = (await execute_core(session, query, parameters)).one_or_none()
     if row is None:
         raise NoAccessError(f"no access to caseId {case_id}")
     if action == "edit" and row.status == "archived" and not allow_archived_edit:
+        # The error rolls back the log row and the notification.
         raise RuleViolationError("case_archived", f"caseId {case_id} is archived and read-only")
-
-    member_ids = frozenset([row.case_lead_id, *(row.assigned_worker_ids or [])])
-    await log_access(session, caller, [case_id], action)
-    if action == "edit":
-        await publish_change(session, caller.org_id, f"cases/{case_id}", member_ids)
-    return AuthorizedCase(case_id, row.status, member_ids, caller)
+    return AuthorizedCase(case_id, row.status, frozenset(row.member_ids), caller)
 
 
 def require_active_case(case: AuthorizedCase) -> None:

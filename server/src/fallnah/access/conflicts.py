@@ -23,8 +23,8 @@ async def run_versioned_edit(
 ) -> Result | JSONResponse:
     """Authorize and run apply_edit. A conflict is returned: raising would roll its log row back."""
     try:
-        async with session.begin_nested():
-            return await apply_edit(await authorize_case(session, caller, case_id, "edit"))
+        return await apply_edit(await authorize_case(session, caller, case_id, "edit"))
     except VersionConflictError as conflict:
+        await session.rollback()
         await log_access(session, caller, [conflict.case_id], "view")
         return JSONResponse(conflict.body, conflict.status_code)

@@ -1,6 +1,6 @@
 import datetime as dt
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
@@ -10,11 +10,14 @@ from fallnah.dates import get_current_date, get_current_instant, get_start_of_da
 from fallnah.models.appointments import Appointment
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry
+from fallnah.rows import validate_rows
 
 PAST_WINDOW = dt.timedelta(weeks=4)
 FUTURE_WINDOW = dt.timedelta(weeks=8)
 
-IS_DOCUMENTED = exists().where(Entry.appointment_id == Appointment.id, ~Entry.deleted)
+# A count is one index lookup per appointment. For EXISTS, PostgreSQL hashes the whole table.
+ENTRY_COUNT = select(func.count()).where(Entry.appointment_id == Appointment.id, ~Entry.deleted)
+IS_DOCUMENTED = ENTRY_COUNT.scalar_subquery() > 0
 
 
 def build_open_documentation_filter() -> ColumnElement[bool]:
@@ -47,4 +50,4 @@ async def load_appointments(
         .where(build_case_filter(caller), *conditions)
         .order_by(Appointment.start, Appointment.id)
     )
-    return [AppointmentResponse(**row) for row in rows.mappings()]
+    return validate_rows(AppointmentResponse, rows)

@@ -10,6 +10,7 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
+from fallnah.database import execute_core
 from fallnah.dates import get_current_instant
 from fallnah.errors import UnauthenticatedError
 from fallnah.models.accounts import User, UserSession
@@ -53,7 +54,7 @@ def decode_session_id(token: str, secret: SecretStr) -> UUID:
 
 async def authenticate_token(session: AsyncSession, token: str, secret: SecretStr) -> Caller:
     session_id = decode_session_id(token, secret)
-    row = (await session.execute(CALLER_QUERY, {"session_id": session_id})).one_or_none()
+    row = (await execute_core(session, CALLER_QUERY, {"session_id": session_id})).one_or_none()
     now = get_current_instant()
     if row is None or now - row.last_seen_at > SESSION_IDLE_TIMEOUT:
         raise UnauthenticatedError

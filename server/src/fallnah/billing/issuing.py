@@ -2,14 +2,13 @@
 
 import datetime as dt
 from collections import defaultdict
-from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from pathlib import Path
 from uuid import UUID, uuid4
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import ARRAY, Text, Uuid, any_, delete, func, insert, literal, select, update
+from sqlalchemy import delete, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
@@ -21,11 +20,12 @@ from fallnah.billing.pdf import render_invoice
 from fallnah.billing.queries import load_invoices
 from fallnah.billing.rules import derive_payment_status, find_missing_details
 from fallnah.billing.schemas import BilledCase, BillingLineResponse, InvoiceList
-from fallnah.changes import CHANGE_CHANNEL, Change, publish_change, split_recipients
+from fallnah.changes import publish_case_changes, publish_change
+from fallnah.database import build_id_filter
 from fallnah.dates import get_current_date, get_current_instant
 from fallnah.media import store_file
 from fallnah.models.billing import BillingReview, Invoice, InvoicePosition
-from fallnah.models.cases import Case, CaseAssignment
+from fallnah.models.cases import Case
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
 
@@ -44,8 +44,9 @@ async def create_invoices(
     # Lines are derived from the locked entries only. One that is saved meanwhile stays unbilled.
     entry_dates = await lock_reviewed_entries(session, caller, month)
     entry_ids = [entry_id for dates in entry_dates.values() for entry_id in dates]
-    is_locked = Entry.id == any_(literal(entry_ids, ARRAY(Uuid)))
-    lines = await load_lines(session, caller, month, is_unbilled=is_locked)
+    is_locked = build_id_filter(Entry.id, entry_ids)
+    has_locked_entries = build_id_filter(Case.id, entry_dates)
+    lines = await load_lines(session, caller, month, has_locked_entries, is_unbilled=is_locked)
     reviewed_lines = [line for line in lines if line.reviewed]
     if not reviewed_lines:
         return InvoiceList(items=[])
@@ -64,7 +65,7 @@ async def create_invoices(
         )
     )
     await log_access(session, caller, [line.case_id for line in reviewed_lines], "edit")
-    await publish_case_changes(session, caller.org_id, invoiced_case_ids)
+    await publish_case_changes(session, invoiced_case_ids)
     invoices = await load_invoices(session, caller, Invoice.id.in_([draft.id for draft in drafts]))
     return InvoiceList(items=invoices[::-1])
 
@@ -185,23 +186,3 @@ async def assign_entries(
     ]
     if assignments:
         await session.execute(update(Entry), assignments)
-
-
-async def publish_case_changes(
-    session: AsyncSession, org_id: UUID, case_ids: Collection[UUID]
-) -> None:
-    """Notify the members of each case, in two queries for any number of case_ids."""
-    member_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    leads = select(Case.id, Case.case_lead_id).where(Case.id.in_(case_ids))
-    workers = select(CaseAssignment.case_id, CaseAssignment.worker_id).where(
-        CaseAssignment.case_id.in_(case_ids)
-    )
-    for case_id, user_id in await session.execute(leads.union(workers)):
-        member_ids[case_id].append(user_id)
-    payloads = [
-        Change(org_id=org_id, topic=f"cases/{case_id}", user_ids=recipients).model_dump_json()
-        for case_id, user_ids in member_ids.items()
-        for recipients in split_recipients(user_ids)
-    ]
-    payload = func.unnest(literal(payloads, ARRAY(Text)))
-    await session.execute(select(func.pg_notify(CHANGE_CHANNEL, payload)))

@@ -21,6 +21,7 @@ from fallnah.billing.schemas import (
     BillingMonthResponse,
     PositionResponse,
 )
+from fallnah.database import build_id_filter
 from fallnah.dates import get_month_bounds, get_start_of_day
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
 from fallnah.models.accounts import User
@@ -29,6 +30,7 @@ from fallnah.models.billing import BillingReview
 from fallnah.models.cases import ApprovalPeriod, Case
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
+from fallnah.rows import convert_to_dicts, validate_rows
 
 IS_UNBILLED = Entry.invoice_id.is_(None)
 IS_IN_PERIOD = and_(
@@ -100,22 +102,22 @@ async def load_lines(
         .outerjoin(
             BillingReview, and_(BillingReview.case_id == Case.id, BillingReview.month == month)
         )
-        .where(Case.id.in_(hours_by_case.keys() | undocumented_counts.keys()))
+        .where(build_id_filter(Case.id, hours_by_case.keys() | undocumented_counts.keys()))
         .order_by(Case.name, Case.id)
     )
     lines = []
-    for row in rows:
-        hours = hours_by_case.get(row.case_id, UnbilledHours())
+    for row in convert_to_dicts(rows):
+        hours = hours_by_case.get(row["case_id"], UnbilledHours())
         line = BillingLineResponse(
-            **row._asdict(),
+            **row,
             **vars(hours),
             month=month,
             minutes=sum(position.minutes for position in hours.positions),
             amount_cents=sum(position.amount_cents for position in hours.positions),
-            reviewed=row.fingerprint == build_review_fingerprint(hours.positions),
-            undocumented_appointment_count=undocumented_counts.get(row.case_id, 0),
+            reviewed=row["fingerprint"] == build_review_fingerprint(hours.positions),
+            undocumented_appointment_count=undocumented_counts.get(row["case_id"], 0),
             missing_details=rules.find_missing_details(
-                row.address, row.tax_number, row.iban, row.office_address
+                row["address"], row["tax_number"], row["iban"], row["office_address"]
             ),
         )
         lines.append(line)
@@ -208,4 +210,4 @@ async def list_line_entries(
         )
         .order_by(Entry.date, Entry.start_time, Entry.id)
     )
-    return BillingEntryList(items=[BillingEntryResponse(**row) for row in rows.mappings()])
+    return BillingEntryList(items=validate_rows(BillingEntryResponse, rows))

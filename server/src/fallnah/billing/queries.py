@@ -21,12 +21,14 @@ from fallnah.billing.schemas import (
     PositionResponse,
 )
 from fallnah.config import MailSettings
+from fallnah.database import build_id_filter
 from fallnah.dates import get_current_date
 from fallnah.errors import NoAccessError
 from fallnah.models.access_log import AccessAction
 from fallnah.models.billing import Invoice, InvoiceEmail, InvoicePosition, Payment
 from fallnah.models.organisations import Organisation, WelfareOffice
 from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.rows import convert_to_dicts
 from fallnah.schemas import Instant, constrain_text
 
 IS_OPEN = Invoice.status.in_(["issued", "partPaid"])
@@ -95,14 +97,16 @@ async def load_invoices(
     )
     return [
         InvoiceResponse(
-            **row._asdict(),
+            **row,
             missing_details=(
-                find_missing_details(row.address, row.tax_number, row.iban, row.office_address)
-                if row.status == "draft"
+                find_missing_details(
+                    row["address"], row["tax_number"], row["iban"], row["office_address"]
+                )
+                if row["status"] == "draft"
                 else []
             ),
         )
-        for row in rows
+        for row in convert_to_dicts(rows)
     ]
 
 
@@ -111,11 +115,11 @@ async def load_positions(
 ) -> dict[UUID, list[PositionResponse]]:
     rows = await session.execute(
         select(InvoicePosition.__table__)
-        .where(InvoicePosition.invoice_id.in_(invoice_ids))
+        .where(build_id_filter(InvoicePosition.invoice_id, invoice_ids))
         .order_by(InvoicePosition.start_date)
     )
     positions_by_invoice = defaultdict(list)
-    for row in rows.mappings():
+    for row in convert_to_dicts(rows):
         positions_by_invoice[row["invoice_id"]].append(PositionResponse(**row))
     return positions_by_invoice
 

@@ -10,10 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.access.caller import Caller
 from fallnah.access.policy import build_case_filter
 from fallnah.cases.schemas import ApprovalPeriodResponse, CaseResponse, GoalResponse
+from fallnah.database import build_id_filter
 from fallnah.dates import format_month
 from fallnah.models.cases import ApprovalPeriod, Case, CaseAssignment, Goal
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import WelfareOffice
+from fallnah.rows import convert_to_dicts
 
 CasesById = Mapping[UUID, CaseResponse]
 
@@ -35,7 +37,7 @@ async def load_cases(
         row["id"]: CaseResponse(
             **row, assigned_worker_ids=[], approval_periods=[], goals=[], used_minutes_by_month={}
         )
-        for row in rows.mappings()
+        for row in convert_to_dicts(rows)
     }
     await add_assignments(session, cases)
     await add_approval_periods(session, cases, include_rates=caller.is_manager)
@@ -47,7 +49,7 @@ async def load_cases(
 async def add_assignments(session: AsyncSession, cases: CasesById) -> None:
     rows = await session.execute(
         select(CaseAssignment.case_id, CaseAssignment.worker_id)
-        .where(CaseAssignment.case_id.in_(list(cases)))
+        .where(build_id_filter(CaseAssignment.case_id, cases))
         .order_by(CaseAssignment.worker_id)
     )
     for case_id, worker_id in rows:
@@ -66,20 +68,20 @@ async def add_approval_periods(
             ApprovalPeriod.granted_minutes_per_month,
             (ApprovalPeriod.rate_cents if include_rates else null()).label("rate_cents"),
         )
-        .where(ApprovalPeriod.case_id.in_(list(cases)))
+        .where(build_id_filter(ApprovalPeriod.case_id, cases))
         .order_by(ApprovalPeriod.start_date)
     )
-    for row in rows.mappings():
+    for row in convert_to_dicts(rows):
         cases[row["case_id"]].approval_periods.append(ApprovalPeriodResponse(**row))
 
 
 async def add_goals(session: AsyncSession, cases: CasesById) -> None:
     rows = await session.execute(
         select(Goal.id, Goal.case_id, Goal.text, Goal.achieved)
-        .where(Goal.case_id.in_(list(cases)), ~Goal.deleted)
+        .where(build_id_filter(Goal.case_id, cases), ~Goal.deleted)
         .order_by(Goal.sort_index, Goal.id)
     )
-    for row in rows.mappings():
+    for row in convert_to_dicts(rows):
         cases[row["case_id"]].goals.append(GoalResponse(**row))
 
 
@@ -87,7 +89,7 @@ async def add_used_minutes(session: AsyncSession, cases: CasesById, start_date: 
     month_start = cast(func.date_trunc("month", cast(Entry.date, DateTime)), Date).label("month")
     rows = await session.execute(
         select(Entry.case_id, month_start, func.sum(Entry.duration_minutes))
-        .where(Entry.case_id.in_(list(cases)), Entry.date >= start_date, ~Entry.deleted)
+        .where(build_id_filter(Entry.case_id, cases), Entry.date >= start_date, ~Entry.deleted)
         .group_by(Entry.case_id, month_start)
         .order_by(month_start)
     )

@@ -1,16 +1,18 @@
 """Reads entries under the visibility policy."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 import sqlalchemy
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
-from fallnah.access.caller import Caller
+from fallnah.access.caller import Caller, CallerPlaceholder
 from fallnah.access.policy import build_case_filter, build_entry_filter, build_revision_filter
+from fallnah.database import execute_core
 from fallnah.entries.schemas import (
     EntryHistoryResponse,
     EntryPage,
@@ -21,6 +23,7 @@ from fallnah.errors import NoAccessError
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry, EntryRevision
 from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.rows import validate_rows
 from fallnah.schemas import LocalDate, LocalTime
 
 ENTRY_SORT_KEY = TypeAdapter(tuple[LocalDate, LocalTime, UUID])
@@ -34,33 +37,40 @@ ENTRY_RESPONSE_COLUMNS: list[ColumnElement[Any]] = [
 ]
 
 
-async def load_entries(
-    session: AsyncSession,
-    caller: Caller,
-    *conditions: ColumnElement[bool],
-    limit: int | None = None,
-) -> list[EntryResponse]:
-    """Return readable entries, newest first. conditions must restrict them to authorised cases."""
-    rows = await session.execute(
+def build_entries_query(caller: Caller | CallerPlaceholder) -> Select[*tuple[Any, ...]]:
+    return (
         select(*ENTRY_RESPONSE_COLUMNS)
         .join_from(Entry, Case)
-        .where(build_entry_filter(caller), *conditions)
+        .where(build_entry_filter(caller))
         .order_by(Entry.date.desc(), Entry.start_time.desc(), Entry.id.desc())
-        .limit(limit)
     )
-    return [EntryResponse(**row) for row in rows.mappings()]
+
+
+@cache
+def build_page_query(caller: CallerPlaceholder) -> Select[*tuple[Any, ...]]:
+    query = build_entries_query(caller).where(Entry.case_id == bindparam("case_id"))
+    return query.limit(PAGE_SIZE + 1)
+
+
+async def load_entries(
+    session: AsyncSession, caller: Caller, *conditions: ColumnElement[bool]
+) -> list[EntryResponse]:
+    """Return readable entries, newest first. conditions must restrict them to authorised cases."""
+    result = await session.execute(build_entries_query(caller).where(*conditions))
+    return validate_rows(EntryResponse, result)
 
 
 async def list_entries(
     session: AsyncSession, case: AuthorizedCase, cursor: str | None, goal_id: UUID | None
 ) -> EntryPage:
-    conditions = [Entry.case_id == case.id]
+    query = build_page_query(case.caller.placeholder)
     if goal_id:
-        conditions.append(Entry.goal_id == goal_id)
+        query = query.where(Entry.goal_id == goal_id)
     if cursor:
         sort_key = decode_cursor(cursor, ENTRY_SORT_KEY)
-        conditions.append(tuple_(Entry.date, Entry.start_time, Entry.id) < sort_key)
-    entries = await load_entries(session, case.caller, *conditions, limit=PAGE_SIZE + 1)
+        query = query.where(tuple_(Entry.date, Entry.start_time, Entry.id) < sort_key)
+    result = await execute_core(session, query, case.caller.parameters | {"case_id": case.id})
+    entries = validate_rows(EntryResponse, result)
     if len(entries) <= PAGE_SIZE:
         return EntryPage(items=entries, next_cursor=None)
     last_entry = entries[PAGE_SIZE - 1]

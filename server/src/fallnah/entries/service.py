@@ -3,12 +3,13 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase, authorize_case, require_active_case
 from fallnah.access.caller import Caller
+from fallnah.database import execute_core
 from fallnah.dates import get_current_date, get_current_instant
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
 from fallnah.entries.schemas import EntryRequest, EntryResponse, EntryRevisionResponse
@@ -18,8 +19,20 @@ from fallnah.models.appointments import Appointment
 from fallnah.models.attachments import Attachment
 from fallnah.models.cases import Goal
 from fallnah.models.entries import Entry, EntryRevision
+from fallnah.rows import validate_rows
 
 ColumnValues = Mapping[str, object]
+
+# These statements take their column values from the parameters of each execution.
+INSERT_ENTRY = (
+    insert(Entry)
+    .on_conflict_do_nothing(index_elements=[Entry.id])
+    .returning(*ENTRY_RESPONSE_COLUMNS)
+)
+UPDATE_ENTRY = (
+    update(Entry).where(Entry.id == bindparam("entry_id")).returning(*ENTRY_RESPONSE_COLUMNS)
+)
+INSERT_REVISION = insert(EntryRevision)
 
 
 async def save_entry(
@@ -89,7 +102,7 @@ async def require_case_reference(
         raise RuleViolationError("invalid_reference", message)
 
 
-def build_version_values(caller: Caller, base_version: int) -> ColumnValues:
+def build_version_values(caller: Caller, base_version: int) -> dict[str, object]:
     return {
         "version": base_version + 1,
         "updated_at": get_current_instant(),
@@ -105,16 +118,11 @@ async def insert_entry(
     Any base_version is accepted: after a database restore, a phone can hold the only copy of an
     entry that the server once had.
     """
-    result = await session.execute(
-        insert(Entry)
-        .values(
-            id=entry_id, worker_id=caller.id, **values, **build_version_values(caller, base_version)
-        )
-        .on_conflict_do_nothing(index_elements=[Entry.id])
-        .returning(*ENTRY_RESPONSE_COLUMNS)
+    parameters = {"id": entry_id, "worker_id": caller.id, **values}
+    result = await execute_core(
+        session, INSERT_ENTRY, parameters | build_version_values(caller, base_version)
     )
-    row = result.mappings().one_or_none()
-    return EntryResponse(**row) if row else None
+    return next(iter(validate_rows(EntryResponse, result)), None)
 
 
 async def lock_editable_entry(
@@ -129,8 +137,7 @@ async def lock_editable_entry(
         .where(Entry.id == entry_id, may_edit)
         .with_for_update(of=Entry)
     )
-    row = result.mappings().one_or_none()
-    return EntryResponse(**row) if row else None
+    return next(iter(validate_rows(EntryResponse, result)), None)
 
 
 async def is_replay(
@@ -166,11 +173,9 @@ async def write_next_version(
     session: AsyncSession, caller: Caller, entry: EntryResponse, values: ColumnValues
 ) -> EntryResponse:
     revision_values = entry.model_dump(include=set(EntryRevisionResponse.model_fields))
-    await session.execute(insert(EntryRevision).values(entry_id=entry.id, **revision_values))
-    result = await session.execute(
-        update(Entry)
-        .where(Entry.id == entry.id)
-        .values(**values, **build_version_values(caller, entry.version))
-        .returning(*ENTRY_RESPONSE_COLUMNS)
+    await execute_core(session, INSERT_REVISION, {"entry_id": entry.id, **revision_values})
+    parameters = {"entry_id": entry.id, **values} | build_version_values(caller, entry.version)
+    [updated_entry] = validate_rows(
+        EntryResponse, await execute_core(session, UPDATE_ENTRY, parameters)
     )
-    return EntryResponse(**result.mappings().one())
+    return updated_entry

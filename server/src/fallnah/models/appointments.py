@@ -12,7 +12,17 @@ Cancellation = Literal["cancelled", "notMet"]
 
 class Appointment(Base):
     __tablename__ = "appointments"
-    __table_args__ = (Index(None, "worker_id", "start"), Index(None, "case_id", "start"))
+    __table_args__ = (
+        # Covers the search for open documentation, which reads a worker's whole history on a case.
+        Index(
+            None,
+            "worker_id",
+            "case_id",
+            "start",
+            postgresql_include=["id", "end", "place", "cancellation"],
+        ),
+        Index(None, "case_id", "start"),
+    )
 
     id: Mapped[PrimaryKey]
     case_id: Mapped[UUID] = mapped_column(ForeignKey("cases.id"))

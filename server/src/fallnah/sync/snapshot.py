@@ -1,6 +1,6 @@
 """The working set that a phone needs to function offline."""
 
-from sqlalchemy import or_, select
+from sqlalchemy import any_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
@@ -16,6 +16,7 @@ from fallnah.models.cases import Case
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation
 from fallnah.organisations.sites import load_site_summaries
+from fallnah.rows import validate_rows
 from fallnah.sync.schemas import MemberSummary, SnapshotResponse
 from fallnah.time_tracking.work_sessions import load_clock_state
 
@@ -24,6 +25,10 @@ async def build_snapshot(session: AsyncSession, caller: Caller) -> SnapshotRespo
     """Return the snapshot. Every list has a total order, because the ETag is a hash of the body."""
     entries_from = get_previous_month_start(get_current_date(caller.timezone))
     is_unarchived = Case.status != "archived"
+    # Unlike IN, an array lets PostgreSQL use an index for each side of the OR below.
+    member_case_ids = func.array(
+        select(Case.id).where(build_membership_filter(caller)).correlate(None).scalar_subquery()
+    )
     organisation = await session.get_one(Organisation, caller.org_id)
     return SnapshotResponse(
         user=UserResponse.model_validate(caller),
@@ -42,7 +47,7 @@ async def build_snapshot(session: AsyncSession, caller: Caller) -> SnapshotRespo
             caller,
             is_unarchived,
             build_case_filter(caller),
-            or_(build_membership_filter(caller), Entry.worker_id == caller.id),
+            or_(Entry.case_id == any_(member_case_ids), Entry.worker_id == caller.id),
             Entry.date >= entries_from,
         ),
         entries_from=entries_from,
@@ -57,4 +62,4 @@ async def load_members(session: AsyncSession, caller: Caller) -> list[MemberSumm
         .where(User.org_id == caller.org_id)
         .order_by(User.display_name, User.id)
     )
-    return [MemberSummary(**row) for row in rows.mappings()]
+    return validate_rows(MemberSummary, rows)

@@ -1,4 +1,5 @@
 import datetime as dt
+from collections import defaultdict
 
 from sqlalchemy import Label, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,6 +13,7 @@ from fallnah.models.accounts import Invite, User
 from fallnah.models.appointments import Appointment
 from fallnah.models.cases import Case
 from fallnah.models.time_tracking import Absence
+from fallnah.rows import convert_to_dicts, validate_rows
 from fallnah.team.hours import MEMBER_MINUTES, build_month_parameters
 from fallnah.team.schemas import (
     MemberResponse,
@@ -57,10 +59,12 @@ async def get_team(session: AsyncSession, caller: Caller, month: str) -> TeamRes
         .order_by(User.active.desc(), User.display_name, User.id),
         build_month_parameters(month),
     )
+    absences_by_user = defaultdict(list)
+    for absence in absences:
+        absences_by_user[absence.user_id].append(absence)
     team = TeamResponse(month=month, total_minutes=0, members=[], pending_invites=[])
-    for row in rows.mappings():
-        member_absences = [absence for absence in absences if absence.user_id == row["id"]]
-        member = TeamMember(**row, absences=member_absences)
+    for row in convert_to_dicts(rows):
+        member = TeamMember(**row, absences=absences_by_user[row["id"]])
         team.total_minutes += member.minutes
         if member.active and member.first_signed_in_at is None:
             team.pending_invites.append(member)
@@ -105,6 +109,6 @@ async def list_undocumented_visits(
         )
         .order_by(Appointment.start, Appointment.id)
     )
-    visits = [MemberVisit(**row) for row in rows.mappings()]
+    visits = validate_rows(MemberVisit, rows)
     await log_access(session, caller, {visit.case_id for visit in visits}, "view")
     return MemberVisitList(items=visits)

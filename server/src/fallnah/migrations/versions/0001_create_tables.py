@@ -312,10 +312,11 @@ def upgrade() -> None:
         op.f("ix_appointments_case_id_start"), "appointments", ["case_id", "start"], unique=False
     )
     op.create_index(
-        op.f("ix_appointments_worker_id_start"),
+        op.f("ix_appointments_worker_id_case_id_start"),
         "appointments",
-        ["worker_id", "start"],
+        ["worker_id", "case_id", "start"],
         unique=False,
+        postgresql_include=["id", "end", "place", "cancellation"],
     )
     op.create_table(
         "approval_periods",
