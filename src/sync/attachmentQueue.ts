@@ -72,6 +72,15 @@ export async function storePickedFile(
   }
 }
 
+/** Holds the queued files of entryId until the user confirms them again. */
+export function holdEntryAttachments(outbox: Outbox, entryId: string): void {
+  for (const item of outbox.getAll()) {
+    if (isAttachmentItem(item) && item.operation.entryId === entryId) {
+      outbox.set(item.id, { ...item, errorCode: UNCONFIRMED_CODE, state: 'failed' });
+    }
+  }
+}
+
 /** Throws if the disk is full. */
 export function confirmAttachment(outbox: Outbox, item: AttachmentItem, caption: string): void {
   outbox.retryItem({ ...item, operation: { ...item.operation, caption } });

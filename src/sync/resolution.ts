@@ -5,6 +5,7 @@ import type { EntryDraft } from '@/domain/entryForm';
 import type { Outbox } from './outbox';
 import type { PersistentCollection } from './persistentCollection';
 
+import { holdEntryAttachments } from './attachmentQueue';
 import { discardClockItem } from './clockQueue';
 import { replaceEntryItems } from './entryQueue';
 import { getHandler } from './operations';
@@ -28,6 +29,10 @@ export function discardChange(stores: Stores, change: UnsentChange, device: Devi
   if (change.operation.kind === 'clockEvent') {
     discardClockItem(stores.outbox, { ...change, operation: change.operation });
     return;
+  }
+  // The server's version of the entry may be readable by colleagues.
+  if (change.operation.kind === 'entry' && change.operation.entry.confidential) {
+    holdEntryAttachments(stores.outbox, change.operation.entry.id);
   }
   rebaseDraft(stores, change, getBaseVersion(change));
   stores.outbox.deleteItems(change.items);

@@ -68,3 +68,17 @@ it('discards the rest of a work session with its refused clock-in', async () => 
 
   expect(app.getUnsentChanges()).toEqual([]);
 });
+
+it('holds a queued file back when the edit that made its entry confidential is discarded', async () => {
+  const entry = buildEntry();
+  const app = await startHeadlessApp({ entries: [entry] });
+  app.api.editEntry(entry.id, { text: 'Theirs' });
+  app.editEntry(entry, { confidential: true });
+  app.session.outbox.enqueue({ caseId: entry.caseId, entryId: entry.id, id: 'photo', kind: 'attachment' });
+  await advanceClock();
+
+  discardChange(app.session, app.getUnsentChanges()[0], app.phone.device);
+  await advanceClock();
+
+  expect(app.getUnsentChanges()).toMatchObject([{ errorCode: 'file_unconfirmed' }]);
+});
