@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setOrganisationTimezone } from '@/domain/calendar';

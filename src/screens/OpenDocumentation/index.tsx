@@ -92,7 +92,6 @@ export function OpenDocumentationScreen({
             />
           )
         }
-        getItemType={(item) => ('draft' in item ? 'draft' : 'appointment')}
         header={<StackHeader title={t('today.openDocumentation')} />}
         keyExtractor={(item) => ('draft' in item ? item.draft.entryId : item.appointment.id)}
         refresh={refresh}

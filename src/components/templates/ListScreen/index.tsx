@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { metrics } from '@/assets/theme';
 import { Column } from '@/components/atoms';
@@ -9,8 +8,8 @@ import { Column } from '@/components/atoms';
 import { getContentPadding, ScreenFrame, type ScreenFrameProps } from '../ScreenFrame';
 
 type Props<Item> = Pick<
-  FlashListProps<Item>,
-  'data' | 'getItemType' | 'keyExtractor' | 'onEndReached' | 'renderItem'
+  FlatListProps<Item>,
+  'data' | 'keyExtractor' | 'onEndReached' | 'renderItem'
 > &
   ScreenFrameProps & {
     /** Scrolls with the list, above its rows. */
@@ -26,6 +25,7 @@ function RowGap(): ReactNode {
   return <View style={styles.spaceBelow} />;
 }
 
+// Not FlashList: version 2.3 can throw "not enough layouts" when a list shrinks.
 export function ListScreen<Item>({
   children,
   emptyState,
@@ -39,7 +39,7 @@ export function ListScreen<Item>({
 }: Props<Item>): ReactNode {
   return (
     <ScreenFrame floatingAction={floatingAction} footer={footer} header={header}>
-      <FlashList
+      <FlatList
         contentContainerStyle={getContentPadding({ floatingAction })}
         ItemSeparatorComponent={spaced ? RowGap : undefined}
         keyboardShouldPersistTaps="handled"
@@ -50,8 +50,7 @@ export function ListScreen<Item>({
         ListHeaderComponent={
           children ? <Column style={styles.spaceBelow}>{children}</Column> : undefined
         }
-        // A new first row must become visible instead of being inserted above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         {...refresh}
         {...listProps}
       />

@@ -67,6 +67,7 @@ it('retries an older page that failed to load', async () => {
     query.cursor ? getOlderPage() : { items: [buildEntry()], nextCursor: 'older' },
   );
   await pressButton(user, /Familie Nowak/);
+  await pressButton(user, 'Load more');
   await advanceTime(2000);
   getOlderPage.mockResolvedValue({
     items: [buildEntry({ text: 'First visit' })],
