@@ -39,7 +39,7 @@ const addressSchema = buildOptionalTextSchema(300);
 export const welfareOfficeFormSchema = z.object({
   address: addressSchema,
   email: buildOptionalTextSchema(254).regex(
-    /^([^\s@,;<>]+@[^\s@,;<>]+\.\p{L}{2,})?$/u,
+    /^(?!.*\.\.)([^\s@,;<>]+@[^\s@,;<>]+\.\p{L}{2,})?$/u,
     'office_email_invalid',
   ),
   name: nameSchema,

@@ -9,6 +9,7 @@ export const entries: typeof en.entries = {
   confidentialHint: 'Du, Fallführung und Leitung',
   conflictNotice:
     'Der Eintrag wurde auch an anderer Stelle geändert. Beide Versionen bleiben erhalten, bis du eine wählst.',
+  continueDraftHint: 'Du hast einen Entwurf zum {{date}}.',
   date: 'Datum',
   delete: 'Eintrag löschen',
   deleted: 'Eintrag gelöscht',

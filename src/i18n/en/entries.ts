@@ -7,6 +7,7 @@ export const entries = {
   confidentialHint: 'You, case lead and managers',
   conflictNotice:
     'This entry was also changed elsewhere. Both versions are kept until you choose one.',
+  continueDraftHint: 'You have a draft for {{date}}.',
   date: 'Date',
   delete: 'Delete entry',
   deleted: 'Entry deleted',

@@ -17,7 +17,7 @@ export type DocumentationRoutes = {
     date?: string;
     workerId?: string;
   };
-  CaseAppointments: { caseId: string };
+  CaseAppointments: { caseId: string; period?: 'past' | 'upcoming' };
   EntryDetail: { caseId: string; entryId: string };
   EntryEditor: EntrySource;
   OpenDocumentation: undefined;

@@ -37,7 +37,7 @@ export function AttentionList({ line }: Props): ReactNode {
     },
     line.undocumentedAppointmentCount > 0 && {
       icon: PenLine,
-      onPress: () => navigation.navigate('CaseAppointments', { caseId }),
+      onPress: () => navigation.navigate('CaseAppointments', { caseId, period: 'past' }),
       subtitle: t('billing.attention.excluded'),
       title: t('billing.attention.undocumented', { count: line.undocumentedAppointmentCount }),
     },

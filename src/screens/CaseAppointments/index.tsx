@@ -42,7 +42,7 @@ export function CaseAppointmentsScreen({
   const { entries } = useCaseEntries(caseId);
   const refresh = useRefresh();
   const now = useNow();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const [period, setPeriod] = useState(route.params.period ?? 'upcoming');
   useLogCaseView(isManager ? caseId : undefined);
 
   const header = <StackHeader title={t('appointments.title')} />;

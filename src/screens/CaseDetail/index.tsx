@@ -18,6 +18,7 @@ import { CaseHeading } from './CaseHeading';
 import { CaseHours } from './CaseHours';
 import { CaseMenu } from './CaseMenu';
 import { CaseNotice } from './CaseNotice';
+import { DraftNotice } from './DraftNotice';
 import { EntryList } from './EntryList';
 import { GoalList } from './GoalList';
 
@@ -63,6 +64,7 @@ export function CaseDetailScreen({ navigation, route }: ScreenProps<'CaseDetail'
       <CaseHeading caseFile={caseFile} />
       {savedEntryId !== undefined && <NextVisitCard savedEntryId={savedEntryId} />}
       <CaseNotice caseFile={caseFile} />
+      <DraftNotice caseId={caseId} />
       <CaseHours caseFile={caseFile} query={query} />
       <Row align="stretch" gap={10} wrap>
         {caseFile.status === 'active' && (

@@ -63,7 +63,7 @@ function PeriodCard({
           <View key={name} style={fieldStyle}>
             <FormTextField
               control={control}
-              inputMode="decimal"
+              keyboardType={name === 'rateCents' ? 'decimal-pad' : 'numbers-and-punctuation'}
               label={t(`cases.fields.${name}`)}
               name={`approvalPeriods.${index}.${name}`}
             />

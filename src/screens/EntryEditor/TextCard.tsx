@@ -62,5 +62,5 @@ export function TextCard({ autoFocus }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderWidth: 2, gap: 6, padding: 14 },
-  input: { maxHeight: 264, minHeight: 120 },
+  input: { minHeight: 120 },
 });

@@ -74,7 +74,12 @@ it('holds a queued file back when the edit that made its entry confidential is d
   const app = await startHeadlessApp({ entries: [entry] });
   app.api.editEntry(entry.id, { text: 'Theirs' });
   app.editEntry(entry, { confidential: true });
-  app.session.outbox.enqueue({ caseId: entry.caseId, entryId: entry.id, id: 'photo', kind: 'attachment' });
+  app.session.outbox.enqueue({
+    caseId: entry.caseId,
+    entryId: entry.id,
+    id: 'photo',
+    kind: 'attachment',
+  });
   await advanceClock();
 
   discardChange(app.session, app.getUnsentChanges()[0], app.phone.device);

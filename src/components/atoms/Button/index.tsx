@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: metrics.radius,
     flexDirection: 'row',
-    flexGrow: 1,
     gap: 8,
     justifyContent: 'center',
     minHeight: metrics.buttonHeight,

@@ -17,6 +17,8 @@ export function Input({ multiline, style, ...inputProps }: Props): ReactNode {
       maxFontSizeMultiplier={2}
       multiline={multiline}
       placeholderTextColor={colors.muted}
+      // A multiline input grows instead, so that iOS scrolls the screen to follow the caret.
+      scrollEnabled={!multiline}
       style={[styles.input, multiline && styles.multiline, { color: colors.text }, style]}
       {...inputProps}
     />

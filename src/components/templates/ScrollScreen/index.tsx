@@ -5,6 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { metrics } from '@/assets/theme';
 
 import { getContentPadding, ScreenFrame, type ScreenFrameProps } from '../ScreenFrame';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type Props = ScreenFrameProps & {
   children: ReactNode;
@@ -12,12 +13,14 @@ type Props = ScreenFrameProps & {
 };
 
 export function ScrollScreen({ children, refresh, ...frameProps }: Props): ReactNode {
+  const focusedInputScroll = useFocusedInputScroll();
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
         contentContainerStyle={[styles.content, getContentPadding(frameProps)]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refresh && <RefreshControl {...refresh} />}
+        {...focusedInputScroll}
       >
         {children}
       </ScrollView>
