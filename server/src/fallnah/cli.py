@@ -25,6 +25,8 @@ from fallnah.request_limits import MAX_WEBSOCKET_MESSAGE_BYTES
 from fallnah.schemas import Name
 
 SHUTDOWN_TIMEOUT_SECONDS = 30
+# On a busy machine, uvicorn's default of 5 s kills each process while it still imports modules.
+HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -77,6 +79,7 @@ def serve_api(
         port=port,
         workers=process_count,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )
