@@ -25,17 +25,26 @@ export function sortByStart(appointments: LocalAppointment[]): LocalAppointment[
   return [...appointments].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
 }
 
+export function selectAppointmentsInDays(
+  appointments: LocalAppointment[],
+  firstDate: string,
+  dayCount: number,
+): LocalAppointment[] {
+  const rangeStartMs = Date.parse(toInstant(firstDate, '00:00'));
+  const rangeEndMs = Date.parse(toInstant(addDays(firstDate, dayCount), '00:00'));
+  return sortByStart(
+    appointments.filter(({ start }) => {
+      const startMs = Date.parse(start);
+      return rangeStartMs <= startMs && startMs < rangeEndMs;
+    }),
+  );
+}
+
 export function selectAppointmentsOnDate(
   appointments: LocalAppointment[],
   date: string,
 ): LocalAppointment[] {
-  const dayStartMs = Date.parse(toInstant(date, '00:00'));
-  const dayEndMs = Date.parse(toInstant(addDays(date, 1), '00:00'));
-  return sortByStart(
-    appointments.filter(
-      ({ start }) => dayStartMs <= Date.parse(start) && Date.parse(start) < dayEndMs,
-    ),
-  );
+  return selectAppointmentsInDays(appointments, date, 1);
 }
 
 export function findNextAppointment(

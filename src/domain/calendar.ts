@@ -2,6 +2,8 @@
 // zone. An instant is an ISO 8601 string with an offset.
 import { DateTime, Settings } from 'luxon';
 
+import { CachedZone, DAY_MS } from './cachedZone';
+
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
@@ -16,7 +18,7 @@ Settings.throwOnInvalid = true;
 Settings.defaultLocale = 'en-US';
 
 export function setOrganisationTimezone(timezone: string): void {
-  Settings.defaultZone = timezone;
+  Settings.defaultZone = new CachedZone(timezone);
 }
 
 /** Parses a date or a month. Calendar arithmetic needs no zone, and UTC avoids slow Intl calls. */
@@ -33,11 +35,11 @@ export function getCurrentInstant(): string {
 }
 
 export function toLocalDate(instant: string): string {
-  return DateTime.fromISO(instant).toISODate();
+  return DateTime.fromMillis(Date.parse(instant)).toISODate();
 }
 
 export function toLocalTime(instant: string): string {
-  return DateTime.fromISO(instant).toFormat('HH:mm');
+  return DateTime.fromMillis(Date.parse(instant)).toFormat('HH:mm');
 }
 
 export function toInstant(date: string, time: string): string {
@@ -49,7 +51,7 @@ export function toMonth(date: string): string {
 }
 
 export function addDays(date: string, days: number): string {
-  return parseDate(date).plus({ days }).toISODate();
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** Returns Monday to Sunday of the week that contains date. */
@@ -74,7 +76,7 @@ export function addMinutesToTime(time: string, minutes: number): string {
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return parseDate(endDate).diff(parseDate(startDate), 'days').days;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 export function countMinutesBetween(startInstant: string, endInstant: string): number {

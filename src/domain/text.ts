@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
 /** Counts as the server does; `text.length` counts an emoji twice. */
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
 /** Trims text and removes NUL and lone surrogates, which pasted text can contain. */

@@ -1,6 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { CaseFile } from '@/domain/types';
 
 import { IconButton } from '@/components/atoms';
 import { SearchField, SegmentedControl, TabHeader } from '@/components/molecules';
@@ -28,6 +30,17 @@ export function CasesScreen(): ReactNode {
   const matches = useCaseSearch(searchText);
   const hasClosedCases = cases.some(({ status }) => status === 'closed');
   const otherFilter = filter === 'active' ? 'closed' : 'active';
+  // A new function would render every mounted row on each keystroke in the search field.
+  const renderCase = useCallback(
+    ({ item }: { item: CaseFile }) => (
+      <CaseCard
+        caseFile={item}
+        date={today}
+        onPress={() => navigation.navigate('CaseDetail', { caseId: item.id })}
+      />
+    ),
+    [navigation, today],
+  );
 
   if (filter === 'closed' && !hasClosedCases) {
     setFilter('active');
@@ -78,13 +91,7 @@ export function CasesScreen(): ReactNode {
       }
       keyExtractor={({ id }) => id}
       refresh={refresh}
-      renderItem={({ item }) => (
-        <CaseCard
-          caseFile={item}
-          date={today}
-          onPress={() => navigation.navigate('CaseDetail', { caseId: item.id })}
-        />
-      )}
+      renderItem={renderCase}
       spaced
     >
       {(cases.length > 0 || searchText !== '') && (

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +21,8 @@ export function TextCard({ autoFocus }: Props): ReactNode {
     fieldState: { error },
   } = useController<EntryFormValues, 'text'>({ name: 'text' });
   const [isFocused, setIsFocused] = useState(false);
+  // toLocaleString would create a formatter on every keystroke.
+  const numberFormat = useMemo(() => new Intl.NumberFormat(i18n.language), [i18n.language]);
   const characterCount = countCodePoints(value);
   const restingColor = isFocused ? colors.primary : colors.surface;
 
@@ -49,8 +51,8 @@ export function TextCard({ autoFocus }: Props): ReactNode {
             variant="caption"
           >
             {t('entries.characterCount', {
-              limit: MAX_ENTRY_TEXT_LENGTH.toLocaleString(i18n.language),
-              used: characterCount.toLocaleString(i18n.language),
+              limit: numberFormat.format(MAX_ENTRY_TEXT_LENGTH),
+              used: numberFormat.format(characterCount),
             })}
           </Typography>
         )}

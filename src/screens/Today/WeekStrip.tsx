@@ -9,8 +9,12 @@ import type { LocalAppointment } from '@/domain/types';
 
 import { metrics } from '@/assets/theme';
 import { Button, Column, IconButton, Row, Typography } from '@/components/atoms';
-import { getScheduleWindow, selectAppointmentsOnDate } from '@/domain/appointments';
-import { addDays, DAYS_PER_WEEK, listWeekDates, parseDate } from '@/domain/calendar';
+import {
+  getScheduleWindow,
+  selectAppointmentsInDays,
+  selectAppointmentsOnDate,
+} from '@/domain/appointments';
+import { addDays, DAYS_PER_WEEK, getWeekStart, listWeekDates, parseDate } from '@/domain/calendar';
 
 import { WeekDay } from './WeekDay';
 
@@ -32,7 +36,12 @@ export function WeekStrip({
   const { t } = useTranslation();
   const { firstDate, lastDate } = getScheduleWindow(today);
   const weekDates = listWeekDates(selectedDate);
-  const uncancelledAppointments = appointments.filter(({ cancellation }) => !cancellation);
+  const weekAppointments = selectAppointmentsInDays(
+    appointments,
+    getWeekStart(selectedDate),
+    DAYS_PER_WEEK,
+  );
+  const uncancelledAppointments = weekAppointments.filter(({ cancellation }) => !cancellation);
 
   return (
     <Column gap={0}>
