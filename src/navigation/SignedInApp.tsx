@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSession } from '@/session/userSession';
@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/molecules';
 import { QueryFallback } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { UserSessionContext } from '@/hooks/session/useSession';
-import { useOutboxItems } from '@/hooks/sync/useOutboxItems';
+import { useOutboxSubscription } from '@/hooks/sync/useOutboxItems';
 import { useSnapshotQuery, WorkingSetContext } from '@/hooks/sync/useWorkingSet';
 import { useReminderScheduling } from '@/hooks/time/useReminderScheduling';
 import { buildWorkingSet } from '@/sync/overlay';
@@ -23,7 +23,7 @@ type Props = { caseLink: CaseLink; userSession: UserSession };
 function WorkingSetProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const query = useSnapshotQuery();
-  const outboxItems = useOutboxItems();
+  const outboxItems = useOutboxSubscription();
   const workingSet = useMemo(
     () => query.data && buildWorkingSet(query.data, outboxItems),
     [outboxItems, query.data],
@@ -45,7 +45,8 @@ function ReminderScheduler(): ReactNode {
   return null;
 }
 
-export function SignedInApp({ caseLink, userSession }: Props): ReactNode {
+/** Memoised, so that locking and unlocking do not render the navigator. */
+export const SignedInApp = memo(function SignedInApp({ caseLink, userSession }: Props): ReactNode {
   return (
     <UserSessionContext value={userSession}>
       <QueryClientProvider client={userSession.queryClient}>
@@ -56,4 +57,4 @@ export function SignedInApp({ caseLink, userSession }: Props): ReactNode {
       </QueryClientProvider>
     </UserSessionContext>
   );
-}
+});

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import {
   DefaultTheme,
   NavigationContainer,
+  type NavigationContainerRef,
   StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -24,6 +25,7 @@ import { fileScreens } from './routes/files';
 import { syncScreens } from './routes/sync';
 import { teamScreens } from './routes/team';
 import { timeScreens } from './routes/time';
+import { renderScreenLayout } from './ScreenDataProvider';
 import { TabNavigator } from './TabNavigator';
 
 const SCREENS: ScreenRegistry<StackRoutes> = {
@@ -40,13 +42,12 @@ const SCREENS: ScreenRegistry<StackRoutes> = {
 
 const NativeStack = createNativeStackNavigator();
 
-export function StackNavigator({
-  caseLink: { caseId, clearLink },
-}: {
-  caseLink: CaseLink;
-}): ReactNode {
-  const { colors, scheme } = useTheme();
-  const navigationRef = useNavigationContainerRef<StackRoutes>();
+/** A separate component, so that a change of the session status does not render the navigator. */
+function CaseLinkHandler({
+  caseId,
+  clearLink,
+  navigationRef,
+}: CaseLink & { navigationRef: NavigationContainerRef<StackRoutes> }): ReactNode {
   const isUnlocked = useStoreSelector((state) => state.session.status === 'unlocked');
 
   useEffect(() => {
@@ -55,6 +56,13 @@ export function StackNavigator({
       clearLink();
     }
   }, [caseId, clearLink, isUnlocked, navigationRef]);
+
+  return null;
+}
+
+export function StackNavigator({ caseLink }: { caseLink: CaseLink }): ReactNode {
+  const { colors, scheme } = useTheme();
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
 
   return (
     <NavigationContainer
@@ -66,7 +74,11 @@ export function StackNavigator({
       }}
     >
       <OverlayHost>
-        <NativeStack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+        <NativeStack.Navigator
+          initialRouteName="Tabs"
+          screenLayout={renderScreenLayout}
+          screenOptions={{ headerShown: false }}
+        >
           {Object.entries(SCREENS).map(([name, { component, options }]) => (
             <NativeStack.Screen
               component={component as ComponentType}
@@ -78,6 +90,7 @@ export function StackNavigator({
         </NativeStack.Navigator>
       </OverlayHost>
       <Toasts />
+      <CaseLinkHandler {...caseLink} navigationRef={navigationRef} />
     </NavigationContainer>
   );
 }

@@ -1,21 +1,22 @@
-import type { ReactNode } from 'react';
-
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo, type ReactNode } from 'react';
 
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 
 import type { TabRoutes } from './types';
 
 import { BottomBar } from './BottomBar';
+import { renderScreenLayout } from './ScreenDataProvider';
 import { TABS } from './tabs';
 
 const BottomTabs = createBottomTabNavigator<TabRoutes>();
 
-export function TabNavigator(): ReactNode {
-  const { isManager } = useWorkingSet();
+/** Memoised, so that other changes of the working set do not render the tab bar. */
+const RoleTabs = memo(function RoleTabs({ isManager }: { isManager: boolean }): ReactNode {
   const tabs = TABS.filter((tab) => isManager || !tab.managersOnly);
   return (
     <BottomTabs.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <BottomBar {...props} tabs={tabs} />}
     >
@@ -24,4 +25,8 @@ export function TabNavigator(): ReactNode {
       ))}
     </BottomTabs.Navigator>
   );
+});
+
+export function TabNavigator(): ReactNode {
+  return <RoleTabs isManager={useWorkingSet().isManager} />;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useDevice } from '@/context/device';
 
@@ -10,12 +10,17 @@ export type CaseLink = { caseId: string | undefined; clearLink: () => void };
 export function useCaseLink(): CaseLink {
   const { deepLinks } = useDevice();
   const [url, setUrl] = useState<null | string>(null);
-  const clearLink = useCallback(() => setUrl(null), []);
 
   useEffect(() => {
     void deepLinks.getInitialUrl().then(setUrl);
     return deepLinks.subscribe(setUrl);
   }, [deepLinks]);
 
-  return { caseId: url?.toLowerCase().match(CASE_LINK_PATTERN)?.[1], clearLink };
+  return useMemo(
+    () => ({
+      caseId: url?.toLowerCase().match(CASE_LINK_PATTERN)?.[1],
+      clearLink: () => setUrl(null),
+    }),
+    [url],
+  );
 }

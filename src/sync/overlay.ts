@@ -11,6 +11,7 @@ export type WorkingSet = Omit<Snapshot, 'appointments' | 'entries'> & {
   entries: LocalEntry[];
   isManager: boolean;
   membersById: Map<string, Member>;
+  outboxItems: OutboxItem[];
 };
 
 /** Returns each queued entry's newest content, with the state of its first item, which blocks the rest. */
@@ -49,5 +50,6 @@ export function buildWorkingSet(snapshot: Snapshot, items: OutboxItem[]): Workin
     casesById: indexById(merged.cases),
     isManager: merged.user.role !== 'worker',
     membersById: indexById(merged.members),
+    outboxItems: items,
   };
 }

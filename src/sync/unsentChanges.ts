@@ -15,7 +15,7 @@ type UserItem = OutboxItem<UserOperation>;
  */
 export type UnsentChange = UserItem & { items: UserItem[] };
 
-function isUserItem(item: OutboxItem): item is UserItem {
+export function isUserItem(item: OutboxItem): item is UserItem {
   return item.operation.kind !== 'caseView';
 }
 

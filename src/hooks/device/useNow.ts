@@ -7,7 +7,11 @@ import { getCurrentInstant, MINUTE_MS } from '@/domain/calendar';
 export function useNow(): string {
   const [now, setNow] = useState(getCurrentInstant);
 
-  useAppStatusListener(() => setNow(getCurrentInstant()));
+  useAppStatusListener((status) => {
+    if (status === 'active') {
+      setNow(getCurrentInstant());
+    }
+  });
   useEffect(() => {
     const timer = setTimeout(
       () => setNow(getCurrentInstant()),

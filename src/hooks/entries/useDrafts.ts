@@ -1,17 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 
-import type { Unsubscribe } from '@/device/types';
 import type { EntryDraft } from '@/domain/entryForm';
 
 import { useUserSession } from '../session/useSession';
 
-function skipSubscription(): Unsubscribe {
-  return () => undefined;
-}
-
-/** Subscribes only while the screen is focused, so autosave does not render screens below the editor. */
+/** Updates only while the screen is focused, so autosave does not render screens below the editor. */
 export function useDrafts(): EntryDraft[] {
   const { drafts } = useUserSession();
-  return useSyncExternalStore(useIsFocused() ? drafts.subscribe : skipSubscription, drafts.getAll);
+  const navigation = useNavigation();
+  // useIsFocused would render the calling screen whenever another one opens.
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      const unsubscribeFromDrafts = drafts.subscribe(() => {
+        if (navigation.isFocused()) {
+          listener();
+        }
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromDrafts();
+      };
+    },
+    [drafts, navigation],
+  );
+  return useSyncExternalStore(subscribe, drafts.getAll);
 }

@@ -1,10 +1,27 @@
-import { useSyncExternalStore } from 'react';
+import { useState, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { OutboxItem } from '@/sync/outbox';
 
-import { useUserSession } from '../session/useSession';
+import { isUserItem } from '@/sync/unsentChanges';
 
-export function useOutboxItems(): OutboxItem[] {
+import { useUserSession } from '../session/useSession';
+import { useWorkingSet } from './useWorkingSet';
+
+/** Returns the same array while only access-log reports change, which no screen shows. */
+export function useOutboxSubscription(): OutboxItem[] {
   const { outbox } = useUserSession();
-  return useSyncExternalStore(outbox.subscribe, outbox.getAll);
+  const items = useSyncExternalStore(outbox.subscribe, outbox.getAll).filter((item) =>
+    isUserItem(item),
+  );
+  const [stableItems, setStableItems] = useState(items);
+  if (!shallowEqual(items, stableItems)) {
+    setStableItems(items);
+  }
+  return stableItems;
+}
+
+/** The user's queued work, as applied to the working set. */
+export function useOutboxItems(): OutboxItem[] {
+  return useWorkingSet().outboxItems;
 }
