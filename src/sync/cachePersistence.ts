@@ -1,27 +1,10 @@
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 
 import type { KeyValueStore, Unsubscribe } from '@/device/types';
 
 import { CACHE_LIFETIME_MS } from '@/data/queryClient';
 
-import { RecordStore } from './recordStore';
-
-type StoredQuery = { data: unknown; queryKey: QueryKey; updatedAt: number };
-
-function storeQuery(
-  records: RecordStore<StoredQuery>,
-  { meta, queryHash, queryKey, state }: Query,
-): void {
-  if (state.data === undefined || meta?.persist === false) {
-    records.remove(queryHash);
-    return;
-  }
-  try {
-    records.write(queryHash, { data: state.data, queryKey, updatedAt: state.dataUpdatedAt });
-  } catch {
-    // The disk is full. The data stays in memory, and the server has it too.
-  }
-}
+import { QueryStore } from './queryStore';
 
 /**
  * Restores queryClient from store and mirrors every later change, except of queries with
@@ -29,21 +12,48 @@ function storeQuery(
  * entry is on disk before its outbox item is removed.
  */
 export function persistQueryCache(queryClient: QueryClient, store: KeyValueStore): Unsubscribe {
-  const records = new RecordStore<StoredQuery>(store);
-  for (const [queryHash, { data, queryKey, updatedAt }] of records.readAll()) {
+  const queryStore = new QueryStore(store);
+  const storedDataByHash = new Map<string, unknown>();
+
+  function removeQuery(queryHash: string): void {
+    queryStore.remove(queryHash);
+    storedDataByHash.delete(queryHash);
+  }
+
+  function storeQuery({ meta, queryHash, queryKey, state }: Query, isLocalChange: boolean): void {
+    const { data, dataUpdatedAt: updatedAt } = state;
+    if (data === undefined || meta?.persist === false) {
+      removeQuery(queryHash);
+      return;
+    }
+    try {
+      if (isLocalChange || data === storedDataByHash.get(queryHash)) {
+        queryStore.writeChanges(queryHash, { data, queryKey, updatedAt });
+      } else {
+        // A changed response replaces the whole record, which erases content that it omits.
+        queryStore.write(queryHash, { data, queryKey, updatedAt });
+      }
+      storedDataByHash.set(queryHash, data);
+    } catch {
+      // The disk is full. The data stays in memory, and the server has it too.
+    }
+  }
+
+  for (const [queryHash, { data, queryKey, updatedAt }] of queryStore.readAll()) {
     if (Date.now() - updatedAt < CACHE_LIFETIME_MS) {
       queryClient.setQueryData(queryKey, data, { updatedAt });
+      storedDataByHash.set(queryHash, data);
     } else {
-      records.remove(queryHash);
+      removeQuery(queryHash);
     }
   }
 
   return queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
     if (event.type === 'removed') {
-      records.remove(query.queryHash);
+      removeQuery(query.queryHash);
     } else if (event.type === 'updated' && ['setState', 'success'].includes(event.action.type)) {
-      storeQuery(records, query);
+      storeQuery(query, event.action.type === 'success' && event.action.manual === true);
     }
   });
 }
