@@ -28,6 +28,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Android's picker truncates its label. */
+select {
+  text-overflow: ellipsis;
+}
+
 #phone {
   display: flex;
   flex: 1;

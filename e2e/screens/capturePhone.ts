@@ -43,6 +43,7 @@ export class CapturePhone extends Phone {
     const { colorScheme, language, textScale, viewport } = this.variant;
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await page.clock.setSystemTime(CAPTURE_TIME);
     await page.route('**/api/**', (route) => this.api.handleRoute(route));
     const storage = {
       ...(role && JSON.parse(readFileSync(getSessionPath(role), 'utf8'))),
@@ -75,6 +76,24 @@ export class CapturePhone extends Phone {
         nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
       );
     expect.soft(findings, `axe violations in ${name}`).toEqual([]);
+    expect.soft(await this.listBrokenWords(), `words split across lines in ${name}`).toEqual([]);
+  }
+
+  private listBrokenWords() {
+    return this.page.evaluate(() =>
+      [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *, textarea)')]
+        .flatMap((element) => [...element.childNodes])
+        .filter((node) => node instanceof Text)
+        .flatMap((node) =>
+          [...node.data.matchAll(/[\p{L}\d.,:]+/gu)].flatMap(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+            return lineTops.size > 1 ? [word] : [];
+          }),
+        ),
+    );
   }
 
   private async waitForLayout() {

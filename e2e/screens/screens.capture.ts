@@ -37,7 +37,7 @@ const test = baseTest.extend<object, { sharedPage: Page }>({
 const GATE_SCREENS = new Set(['EnableUnlock', 'SignIn', 'Unlock']);
 
 function getRouteName({ name }: Scenario) {
-  return name.split('-')[0];
+  return name.split('-', 1)[0];
 }
 
 function listRegisteredScreens() {

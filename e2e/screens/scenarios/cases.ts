@@ -28,7 +28,11 @@ export const caseScenarios: Scenario[] = [
     empty: { fields: ['items'], text: 'files.emptyTitle' },
     name: 'CaseDetail-attachments',
     role: 'worker',
-    steps: [...CASE_DETAIL, 'cases.attachments'],
+    steps: [
+      ...CASE_DETAIL,
+      'cases.attachments',
+      ({ page }) => page.getByTestId('thumbnail').nth(1).waitFor(),
+    ],
   },
   {
     empty: { fields: ['goals'], text: 'cases.goal.emptyTitle' },

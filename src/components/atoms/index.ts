@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chip';
 export * from './Column';
+export * from './Decoration';
 export * from './Divider';
 export * from './FieldError';
 export * from './Icon';

@@ -16,7 +16,11 @@ export const auth: typeof en.auth = {
     'Fallnah sperrt sich, sobald du die App verlässt. So kannst nur du deine Fallakten öffnen.',
   enableTitle: 'Schütze deine Fallakten',
   enterCode: 'Code eingeben',
-  errors: { invalid_code: 'Code ungültig oder abgelaufen – bitte deine Leitung um einen neuen' },
+  errors: {
+    invalid_code: 'Code ungültig oder abgelaufen – bitte deine Leitung um einen neuen',
+    too_many_attempts:
+      'Zu viele ungültige Codes. Bitte warte eine Minute und versuche es noch einmal.',
+  },
   language: 'Sprache',
   lockedHint: 'Entsperre die App und mach weiter, wo du warst.',
   lockedTitle: 'Fallnah ist gesperrt',

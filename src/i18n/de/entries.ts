@@ -66,7 +66,7 @@ export const entries: typeof en.entries = {
   newTitle: 'Neuer Eintrag',
   noCase: 'Kein Fall gewählt',
   place: 'Ort',
-  placePlaceholder: 'Zum Beispiel: zu Hause',
+  placePlaceholder: 'z. B. zu Hause',
   previousEntry: 'Vorheriger Eintrag',
   readOnlyReasons: {
     archived: 'Der Fall ist archiviert. Seine Einträge lassen sich nur lesen.',

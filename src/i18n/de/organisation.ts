@@ -4,7 +4,7 @@ export const organisation: typeof en.organisation = {
   address: 'Anschrift',
   addressPlaceholder: 'Straße und Hausnummer\nPLZ und Ort',
   breakRule: 'Pause nach 6 Stunden',
-  breakRuleHint: 'Bei mehr als 9 Stunden sind mindestens 45 Minuten fällig (§ 4 ArbZG).',
+  breakRuleHint: 'Bei mehr als 9 Stunden sind mindestens 45 Minuten fällig (§\u00A04 ArbZG).',
   changeBreakRuleMessage:
     'Der Pausenstatus richtet sich für alle nach dieser Regel, auch an vergangenen Tagen. Die Arbeitszeit ändert sich nicht.',
   changeStateMessage:
@@ -59,7 +59,7 @@ export const organisation: typeof en.organisation = {
     locationUnavailable:
       'Position nicht verfügbar. Versuche es am Fenster noch einmal oder gib die Koordinaten ein.',
     name: 'Name des Standorts',
-    namePlaceholder: 'Zum Beispiel: Büro Nord',
+    namePlaceholder: 'z. B. Büro Nord',
     newTitle: 'Neuer Standort',
     position: 'Koordinaten',
     positionHint: 'Gerade nicht vor Ort? Füge sie aus einer Karten-App ein.',
@@ -89,7 +89,7 @@ export const organisation: typeof en.organisation = {
     useLocation: 'Aktuelle Position nutzen',
   },
   state: 'Bundesland',
-  stateHint: 'An seinen Feiertagen gilt kein Soll.',
+  stateHint: 'An den Feiertagen dieses Landes gilt kein Soll.',
   states: {
     BB: 'Brandenburg',
     BE: 'Berlin',

@@ -123,7 +123,7 @@ export const team: typeof en.team = {
     validFrom: 'Gültig ab',
     validFromHint: 'Frühere Tage bleiben unverändert.',
     weeklyHours: 'Sollstunden pro Woche',
-    weeklyHoursPlaceholder: 'Zum Beispiel: 39 oder 19,5',
+    weeklyHoursPlaceholder: 'z. B. 39 oder 19,5',
     workdays: 'Arbeitstage',
   },
   withdrawal: {

@@ -13,7 +13,10 @@ export const auth = {
     'Fallnah locks itself whenever you leave it, so that only you can open your case files.',
   enableTitle: 'Protect your case files',
   enterCode: 'Enter code instead',
-  errors: { invalid_code: 'Code invalid or expired – ask your manager for a new one' },
+  errors: {
+    invalid_code: 'Code invalid or expired – ask your manager for a new one',
+    too_many_attempts: 'Too many invalid codes. Please wait a minute and try again.',
+  },
   language: 'Language',
   lockedHint: 'Unlock to continue where you left off.',
   lockedTitle: 'Fallnah is locked',
@@ -26,7 +29,7 @@ export const auth = {
   privacy: 'No advertising. No tracking.',
   profile: 'Profile',
   promptTitle: 'Unlock Fallnah',
-  scanHint: 'Your manager shows or sends you a QR code. No password needed.',
+  scanHint: 'Your manager shows or sends you a QR code.\nNo password needed.',
   scanTitle: 'Scan your sign-in code',
   signedOut:
     'You were signed out. Unsent work stays on this phone and is sent once you sign in again.',

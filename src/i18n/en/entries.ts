@@ -58,7 +58,7 @@ export const entries = {
   newTitle: 'New entry',
   noCase: 'No case chosen',
   place: 'Place',
-  placePlaceholder: 'For example: at home',
+  placePlaceholder: 'e.g. at home',
   previousEntry: 'Previous entry',
   readOnlyReasons: {
     archived: 'The case is archived, so its entries can only be read.',

@@ -2,7 +2,7 @@ export const organisation = {
   address: 'Address',
   addressPlaceholder: 'Street and number\nPostcode and town',
   breakRule: 'Break after 6 hours',
-  breakRuleHint: 'Beyond 9 hours, at least 45 minutes are due (§ 4 ArbZG).',
+  breakRuleHint: 'Beyond 9 hours, at least 45 minutes are due (§\u00A04 ArbZG).',
   changeBreakRuleMessage:
     'Everyone’s break status follows this rule, for past days too. Worked time does not change.',
   changeStateMessage:
@@ -56,7 +56,7 @@ export const organisation = {
       'Fallnah has no access to your location. You can enter the coordinates instead.',
     locationUnavailable: 'Location unavailable. Try again near a window, or enter the coordinates.',
     name: 'Name of the site',
-    namePlaceholder: 'For example: North office',
+    namePlaceholder: 'e.g. North office',
     newTitle: 'New site',
     position: 'Coordinates',
     positionHint: 'Not there right now? Paste them from a map app.',

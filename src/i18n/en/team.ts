@@ -119,7 +119,7 @@ export const team = {
     validFrom: 'Valid from',
     validFromHint: 'Earlier days stay as they are.',
     weeklyHours: 'Weekly target hours',
-    weeklyHoursPlaceholder: 'For example: 39 or 19:30',
+    weeklyHoursPlaceholder: 'e.g. 39 or 19:30',
     workdays: 'Workdays',
   },
   withdrawal: {

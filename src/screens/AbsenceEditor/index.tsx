@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/navigation/types';
 
-import { Button, Card, FieldError } from '@/components/atoms';
+import { Card } from '@/components/atoms';
 import {
   DateTimeField,
   MemberLabel,
@@ -15,11 +14,10 @@ import {
   SegmentedControl,
   StackHeader,
 } from '@/components/molecules';
-import { announceSuccess } from '@/components/organisms';
+import { announceSuccess, MutationButton } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { ABSENCE_KINDS, absenceFormSchema, type AbsenceFormValues } from '@/domain/absences';
 import { getCurrentDate } from '@/domain/calendar';
-import { getErrorCode } from '@/domain/errors';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useAddAbsence } from '@/hooks/time/useAbsences';
 import { useViewedMember } from '@/hooks/time/useViewedMember';
@@ -62,20 +60,16 @@ export function AbsenceEditorScreen({
   return (
     <ScrollScreen
       footer={
-        <>
-          {addition.error && <FieldError code={getErrorCode(addition.error)} />}
-          <Button
-            disabled={!isConnected}
-            label={t('common.save')}
-            loading={addition.isPending}
-            onPress={() => void handleSubmit(submitAbsence)()}
-          />
-        </>
+        <MutationButton
+          isConnected={isConnected}
+          label={t('common.save')}
+          mutation={addition}
+          onPress={() => void handleSubmit(submitAbsence)()}
+        />
       }
       header={<StackHeader title={t('time.absences.add')} />}
     >
       <MemberLabel name={member.otherName} />
-      {!isConnected && <Notice icon={CloudOff} message={t('common.needsConnection')} />}
       <SegmentedControl
         label={t('time.absences.kind')}
         onChange={kind.field.onChange}

@@ -48,7 +48,7 @@ export function AbsenceRow({ absence, canRemove }: Props): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon={ABSENCE_ICONS[absence.kind]} />}
-      subtitle={`${description.range} · ${t('time.absences.dayCount', { count: dayCount })}`}
+      subtitle={`${description.range}\n${t('time.absences.dayCount', { count: dayCount })}`}
       title={description.kind}
       trailing={
         canRemove && (
@@ -58,6 +58,7 @@ export function AbsenceRow({ absence, canRemove }: Props): ReactNode {
             label={t('time.absences.remove', description)}
             loading={removal.isPending}
             onPress={() => void confirmRemoval()}
+            variant="row"
           />
         )
       }

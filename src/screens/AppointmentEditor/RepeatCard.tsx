@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Icon, Row, Toggle, Typography } from '@/components/atoms';
+import { Card, Column, Decoration, Icon, Row, Toggle, Typography } from '@/components/atoms';
 import { DateTimeField } from '@/components/molecules';
 import { type AppointmentFormValues, listOccurrenceDates } from '@/domain/appointmentForm';
 import { addDays, DAYS_PER_WEEK } from '@/domain/calendar';
@@ -26,7 +26,9 @@ export function RepeatCard(): ReactNode {
   return (
     <Card>
       <Row>
-        <Icon color={repeatUntil ? 'primary' : 'muted'} glyph={Repeat} />
+        <Decoration>
+          <Icon color={repeatUntil ? 'primary' : 'muted'} glyph={Repeat} />
+        </Decoration>
         <Column gap={2} grow>
           <Typography variant="strong">{t('appointments.repeat')}</Typography>
           <Typography color="muted" variant="caption">

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/domain/types';
 import type { ScreenProps } from '@/navigation/types';
 
-import { Column, IconButton, Row } from '@/components/atoms';
+import { Avatar, Column, IconButton, Row } from '@/components/atoms';
 import { CardSegment, ListRow, SearchField, StackHeader, StatePanel } from '@/components/molecules';
 import { loadNextPage, PagingFooter, QueryFallback } from '@/components/organisms';
 import { ListScreen } from '@/components/templates';
@@ -58,6 +58,7 @@ export function ArchiveScreen({ navigation, route }: ScreenProps<'Archive'>): Re
             <Row>
               <Column grow>
                 <ListRow
+                  leading={<Avatar name={item.name} />}
                   onPress={() => navigation.navigate('CaseDetail', { caseId: item.id })}
                   subtitle={describeCase(item)}
                   title={item.name}

@@ -112,6 +112,7 @@ export function UploadedRow({ attachment, readOnly }: Props): ReactNode {
         label={t('files.actionsFor', { title })}
         loading={sharing.isPending || removal.isPending}
         onPress={() => setIsMenuOpen(true)}
+        variant="row"
       />
       {isMenuOpen && (
         <ActionSheet actions={actions} onClose={() => setIsMenuOpen(false)} title={fileName} />

@@ -9,6 +9,7 @@ import { useInvoiceList } from '@/hooks/billing/useInvoices';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
+import { ConnectionNotice } from './ConnectionNotice';
 import { InvoiceListScreen } from './InvoiceListScreen';
 
 type Props = { controls: ReactNode; header: ReactNode; month: string; onShowLines: () => void };
@@ -33,6 +34,7 @@ export function InvoicesView({ controls, header, month, onShowLines }: Props): R
       query={monthQuery}
     >
       {controls}
+      {monthQuery.data && <ConnectionNotice />}
       {openInvoices && (
         <AmountCard
           action={

@@ -13,6 +13,7 @@ import { useRefresh } from '@/hooks/sync/useRefresh';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useRefetchOnFocus } from '@/navigation/useRefetchOnFocus';
 
+import { ConnectionNotice } from './ConnectionNotice';
 import { CreateInvoicesButton } from './CreateInvoicesButton';
 import { LineRow } from './LineRow';
 import { MissingDetailsNotices } from './MissingDetailsNotices';
@@ -60,6 +61,7 @@ export function LinesView({ controls, header, month, onShowInvoices }: Props): R
       )}
     >
       {controls}
+      {query.data !== undefined && <ConnectionNotice />}
       {billableLines.length > 0 && (
         <AmountCard
           action={

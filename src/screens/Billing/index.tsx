@@ -10,7 +10,6 @@ import { getErrorCode } from '@/domain/errors';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 
-import { ConnectionNotice } from './ConnectionNotice';
 import { InvoicesView } from './InvoicesView';
 import { LinesView } from './LinesView';
 
@@ -60,7 +59,6 @@ export function BillingScreen(): ReactNode {
         ]}
         value={view}
       />
-      <ConnectionNotice />
     </>
   );
 

@@ -36,6 +36,7 @@ export function GoalFields({ control }: Props): ReactNode {
               icon={X}
               label={t('cases.editor.removeGoal', { number: index + 1 })}
               onPress={() => remove(index)}
+              variant="row"
             />
           </View>
         </Row>

@@ -37,6 +37,7 @@ function PeriodCard({
           icon={X}
           label={t('cases.editor.removePeriod', { number })}
           onPress={onRemove}
+          variant="row"
         />
       </Row>
       <Row align="flex-start" gap={10} wrap>

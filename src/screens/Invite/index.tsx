@@ -52,7 +52,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactNode {
       }
       header={<StackHeader title={t('team.invite.title')} />}
     >
-      <Typography color="muted">{t('team.invite.hint')}</Typography>
+      <Notice icon={QrCode} message={t('team.invite.hint')} />
       <FormTextField
         autoCapitalize="words"
         autoCorrect={false}

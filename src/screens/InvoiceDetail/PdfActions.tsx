@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import FileText from 'lucide-react-native/icons/file-text';
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/atoms';
@@ -43,7 +43,7 @@ export function PdfActions({ fileKey, invoice }: Props): ReactNode {
       <Button
         disabled={!isConnected}
         grow
-        icon={Share2}
+        icon={Share}
         label={t('common.share')}
         loading={shareDownload.isPending}
         onPress={sharePdf}

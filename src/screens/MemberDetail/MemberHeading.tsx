@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Column, Pill, Row, Typography } from '@/components/atoms';
+import { Avatar, Column, Decoration, Pill, Row, Typography } from '@/components/atoms';
 import { getMemberStatus, type MemberDetail } from '@/domain/team';
 
 import { InvitePill } from '../Team/InvitePill';
@@ -15,7 +15,9 @@ export function MemberHeading({ member }: Props): ReactNode {
   const status = getMemberStatus(member);
   return (
     <Row gap={16}>
-      <Avatar large name={member.displayName} />
+      <Decoration>
+        <Avatar large name={member.displayName} />
+      </Decoration>
       <Column gap={6} grow>
         <Typography role="heading" variant="heading">
           {member.displayName}

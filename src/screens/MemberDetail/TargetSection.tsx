@@ -55,7 +55,8 @@ function TargetRow({ isEditable, member, target }: Props & { target: WorkTarget 
             label={t('team.targets.remove', { start })}
             loading={deletion.isPending || deletion.isSuccess}
             onPress={confirmDeletion}
-            variant="soft"
+
+            variant="row"
           />
         )
       }

@@ -29,6 +29,7 @@ export function DraftCard({ draft }: Props): ReactNode {
           icon={Trash}
           label={t('entries.discardDraft')}
           onPress={() => void discardDraft(draft)}
+          variant="row"
         />
       }
       caption={formatEntrySpan(draft.values)}

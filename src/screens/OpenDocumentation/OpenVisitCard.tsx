@@ -35,6 +35,7 @@ export function OpenVisitCard({ appointment, onOpenMenu, today }: Props): ReactN
           icon={EllipsisVertical}
           label={t('appointments.menu', { time: toLocalTime(appointment.start) })}
           onPress={onOpenMenu}
+          variant="row"
         />
       }
       caption={formatAppointmentTimes(appointment)}

@@ -3,7 +3,16 @@ import type { ReactNode } from 'react';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, IconTile, Pill, Row, Typography } from '@/components/atoms';
+import {
+  Button,
+  Card,
+  Column,
+  Decoration,
+  IconTile,
+  Pill,
+  Row,
+  Typography,
+} from '@/components/atoms';
 import { Notice, SyncPill } from '@/components/molecules';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -35,7 +44,9 @@ export function ChangeCard({ change, refusedChanges }: Props): ReactNode {
   return (
     <Card>
       <Row>
-        <IconTile icon={icon} tone={unconfirmedFile ? 'warning' : STATE_TONES[state]} />
+        <Decoration>
+          <IconTile icon={icon} tone={unconfirmedFile ? 'warning' : STATE_TONES[state]} />
+        </Decoration>
         <Column gap={2} grow>
           <Typography variant="strong">{title}</Typography>
           <Typography color="muted" variant="caption">{`${kindLabel} · ${detail}`}</Typography>

@@ -4,7 +4,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, IconTile, Row, Typography } from '@/components/atoms';
+import { Button, Card, Column, Decoration, IconTile, Row, Typography } from '@/components/atoms';
 import { announceError } from '@/components/organisms';
 import { getErrorCode } from '@/domain/errors';
 import { PDF_CONTENT_TYPE } from '@/domain/fileTypes';
@@ -32,7 +32,9 @@ export function RecordCard({ record }: Props): ReactNode {
   return (
     <Card>
       <Row>
-        <IconTile icon={Signature} tone="success" />
+        <Decoration>
+          <IconTile icon={Signature} tone="success" />
+        </Decoration>
         <Column gap={2} grow>
           {supplementNumber > 0 && (
             <Typography color="primary" variant="captionStrong">

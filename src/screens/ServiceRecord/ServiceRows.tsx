@@ -18,8 +18,9 @@ export function ServiceRows({ caseName, rows, totalMinutes }: Props): ReactNode 
   return (
     <CardList>
       {rows.map(({ date, durationMinutes, endTime, entryId, startTime, text }) => (
-        <Column gap={2} key={entryId} style={styles.row}>
-          <Row align="flex-start" gap={8} spread>
+        // Focusable, so that a keyboard or switch can scroll through the rows before signing.
+        <Column accessible gap={2} key={entryId} style={styles.row} tabIndex={0}>
+          <Row align="flex-start" gap={4} spread wrap>
             <Typography variant="strong">{`${formatDate(date, 'dayMonthShort')} · ${startTime}–${endTime}`}</Typography>
             <Typography style={styles.hours} tabular variant="strong">
               {formatHours(durationMinutes)}

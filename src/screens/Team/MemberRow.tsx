@@ -5,7 +5,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Column, Icon, Meter, Pill, Row, Touchable, Typography } from '@/components/atoms';
+import {
+  Avatar,
+  Column,
+  Decoration,
+  Icon,
+  Meter,
+  Pill,
+  Row,
+  Touchable,
+  Typography,
+} from '@/components/atoms';
 import { getMemberStatus, type TeamMember } from '@/domain/team';
 import { formatHours } from '@/i18n/format';
 import { describeAbsence } from '@/i18n/timeFormat';
@@ -28,7 +38,9 @@ export function MemberRow({ isCurrentUser, maximumMinutes, member, onPress }: Pr
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Row>
-        <Avatar name={member.displayName} />
+        <Decoration>
+          <Avatar name={member.displayName} />
+        </Decoration>
         <Column gap={2} grow>
           <Typography variant="strong">{member.displayName}</Typography>
           <Typography color="muted" variant="caption">

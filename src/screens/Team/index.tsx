@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings from 'lucide-react-native/icons/settings';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -20,6 +21,7 @@ import { QueryFallback } from '@/components/organisms';
 import { ListScreen } from '@/components/templates';
 import { getCurrentDate, toMonth } from '@/domain/calendar';
 import { buildTeamRows } from '@/domain/team';
+import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRefresh } from '@/hooks/sync/useRefresh';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useTeam } from '@/hooks/team/useTeam';
@@ -34,6 +36,7 @@ export function TeamScreen(): ReactNode {
   const { sites, user } = useWorkingSet();
   const [month, setMonth] = useState(() => toMonth(getCurrentDate()));
   const query = useTeam(month);
+  const isConnected = useIsConnected();
   const refresh = useRefresh();
   const team = query.data;
   const rows = useMemo(() => (team ? buildTeamRows(team) : []), [team]);
@@ -91,6 +94,7 @@ export function TeamScreen(): ReactNode {
       )}
     >
       <MonthSwitcher month={month} onChange={setMonth} />
+      {team && !isConnected && <Notice icon={CloudOff} message={t('team.offline')} />}
       {team && (
         <Card background="hero">
           <Row spread wrap>

@@ -108,6 +108,7 @@ export function BreakCards(): ReactNode {
               icon={X}
               label={t('time.editor.removeBreak', { number: index + 1 })}
               onPress={() => remove(index)}
+              variant="row"
             />
           </Row>
           <Row align="flex-start" wrap>

@@ -79,6 +79,7 @@ export function WorkSessionEditorScreen({
       <ScrollScreen
         footer={
           <>
+            {!isConnected && <Notice icon={CloudOff} message={t('common.needsConnection')} />}
             {saveMutation.error && <FieldError code={getErrorCode(saveMutation.error)} />}
             <Button
               disabled={!isConnected || removeMutation.isPending}
@@ -95,7 +96,6 @@ export function WorkSessionEditorScreen({
         }
       >
         <MemberLabel name={member.otherName} />
-        {!isConnected && <Notice icon={CloudOff} message={t('common.needsConnection')} />}
         <SessionCard />
         <BreakCards />
         <FormTextField

@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { metrics, MOTION_TIMING } from '@/assets/theme';
 import { useTheme } from '@/context/theme';
 
+import { Decoration } from '../Decoration';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
@@ -62,7 +63,11 @@ export function Button({
         {loading ? (
           <ActivityIndicator aria-hidden color={colors[foreground]} />
         ) : (
-          icon && <Icon color={foreground} glyph={icon} />
+          icon && (
+            <Decoration>
+              <Icon color={foreground} glyph={icon} />
+            </Decoration>
+          )
         )}
         <Typography
           centered

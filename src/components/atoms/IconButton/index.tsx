@@ -15,8 +15,15 @@ type Props = {
   label: string;
   loading?: boolean;
   onPress: () => void;
-  variant?: 'plain' | 'soft';
+  variant?: keyof typeof ICON_STYLES;
 };
+
+const ICON_STYLES = {
+  plain: { color: 'text', size: 24 },
+  /** A secondary action inside a card. */
+  row: { color: 'muted', size: 20 },
+  soft: { color: 'primary', size: 20 },
+} as const;
 
 export function IconButton({
   disabled,
@@ -38,7 +45,7 @@ export function IconButton({
       {loading ? (
         <ActivityIndicator aria-hidden color={colors.primary} />
       ) : (
-        <Icon color={isSoft ? 'primary' : 'text'} glyph={icon} size={isSoft ? 20 : 24} />
+        <Icon glyph={icon} {...ICON_STYLES[variant]} />
       )}
     </Touchable>
   );

@@ -23,7 +23,7 @@ export function Row({
     <View
       style={[
         styles.row,
-        { alignItems: align, gap },
+        { alignItems: align, columnGap: gap, rowGap: gap },
         spread && styles.spread,
         wrap && styles.wrap,
         style,

@@ -13,6 +13,13 @@ type Props = TextProps & {
   variant?: TextVariant;
 };
 
+// As in the system's own styles, text that is already large grows less.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  heading: 1.6,
+  title: 1.4,
+};
+
 export function Typography({
   centered,
   color = 'text',
@@ -24,7 +31,7 @@ export function Typography({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         styles.text,
         textVariants[variant],

@@ -31,7 +31,7 @@ export function Field({ children, errorCode, focused, hint, label }: Props): Rea
       </View>
       <FieldError code={errorCode} />
       {hint && !errorCode ? (
-        <Typography color="muted" variant="caption">
+        <Typography color="muted" style={styles.hint} variant="caption">
           {hint}
         </Typography>
       ) : null}
@@ -41,4 +41,6 @@ export function Field({ children, errorCode, focused, hint, label }: Props): Rea
 
 const styles = StyleSheet.create({
   frame: { borderRadius: 14, borderWidth: 1.5 },
+  // Keeps the hint apart from the next field's label, which looks the same.
+  hint: { marginBottom: 6 },
 });

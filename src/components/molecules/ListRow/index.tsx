@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { metrics } from '@/assets/theme';
-import { Column, Icon, Touchable, Typography } from '@/components/atoms';
+import { Column, Decoration, Icon, Touchable, Typography } from '@/components/atoms';
 
 type Props = {
   leading?: ReactNode;
@@ -18,7 +18,7 @@ type Props = {
 export function ListRow({ leading, onPress, subtitle, title, trailing }: Props): ReactNode {
   const content = (
     <>
-      {leading}
+      <Decoration>{leading}</Decoration>
       <Column gap={2} grow>
         <Typography variant="strong">{title}</Typography>
         {subtitle ? (

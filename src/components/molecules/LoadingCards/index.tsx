@@ -18,6 +18,7 @@ type Props = {
 };
 
 const DEFAULT_HEIGHTS = [76, 76, 76];
+const ROW_HEIGHT = 70;
 
 export function LoadingCards({ heights = DEFAULT_HEIGHTS }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,14 +36,16 @@ export function LoadingCards({ heights = DEFAULT_HEIGHTS }: Props): ReactNode {
       style={[styles.cards, pulseStyle]}
     >
       {heights.map((height, index) => (
-        <Card key={index} style={{ minHeight: height }}>
-          <Row>
-            <View style={[styles.tile, fill]} />
-            <Column gap={10} grow>
-              <View style={[styles.titleLine, fill]} />
-              <View style={[styles.captionLine, fill]} />
-            </Column>
-          </Row>
+        <Card key={index} style={[styles.card, { minHeight: height }]}>
+          {Array.from({ length: Math.max(1, Math.floor(height / ROW_HEIGHT)) }, (_, rowIndex) => (
+            <Row key={rowIndex}>
+              <View style={[styles.tile, fill]} />
+              <Column gap={10} grow>
+                <View style={[styles.titleLine, fill]} />
+                <View style={[styles.captionLine, fill]} />
+              </Column>
+            </Row>
+          ))}
         </Card>
       ))}
     </Animated.View>
@@ -51,6 +54,7 @@ export function LoadingCards({ heights = DEFAULT_HEIGHTS }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   captionLine: { borderRadius: 5, height: 10, width: '40%' },
+  card: { justifyContent: 'space-around' },
   cards: { gap: metrics.gap },
   tile: { borderRadius: 12, height: 44, width: 44 },
   titleLine: { borderRadius: 7, height: 14, width: '65%' },

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Icon, Typography } from '@/components/atoms';
+import { Card, Column, Decoration, Icon, Typography } from '@/components/atoms';
 
 type Props = { caption: string; onPress: () => void; title: string };
 
@@ -12,7 +12,9 @@ type Props = { caption: string; onPress: () => void; title: string };
 export function OpenWorkCard({ caption, onPress, title }: Props): ReactNode {
   return (
     <Card background="warningSoft" onPress={onPress} style={styles.card}>
-      <Icon color="warning" glyph={PenLine} />
+      <Decoration>
+        <Icon color="warning" glyph={PenLine} />
+      </Decoration>
       <Column gap={0} grow>
         <Typography color="warning" variant="strong">
           {title}

@@ -17,7 +17,7 @@ export function ScanFrame({ children }: Props): ReactNode {
     <View style={[styles.frame, { backgroundColor: colors.surface }]}>
       {children}
       <View aria-hidden style={styles.corners}>
-        <Svg height="100%" viewBox="0 0 100 100" width="100%">
+        <Svg height="100%" preserveAspectRatio="none" viewBox="0 0 100 100" width="100%">
           <Path
             d={CORNER_PATH}
             fill="none"
@@ -38,8 +38,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     borderRadius: 30,
     gap: 8,
-    height: 250,
     justifyContent: 'center',
+    minHeight: 250,
     overflow: 'hidden',
     padding: 20,
     width: 250,

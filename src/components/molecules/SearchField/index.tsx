@@ -25,7 +25,12 @@ export function SearchField({ onChange, placeholder, value }: Props): ReactNode 
         value={value}
       />
       {value !== '' && (
-        <IconButton icon={X} label={t('common.clearSearch')} onPress={() => onChange('')} />
+        <IconButton
+          icon={X}
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+          variant="row"
+        />
       )}
     </Card>
   );

@@ -8,7 +8,7 @@ type Props = { title: string; trailing?: ReactNode };
 
 export function SectionHeading({ title, trailing }: Props): ReactNode {
   return (
-    <Row spread style={styles.heading}>
+    <Row spread style={styles.heading} wrap>
       <Typography role="heading" variant="heading">
         {title}
       </Typography>
@@ -18,5 +18,5 @@ export function SectionHeading({ title, trailing }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 6 },
+  heading: { marginTop: 6, rowGap: 0 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { metrics } from '@/assets/theme';
 import { Touchable, Typography } from '@/components/atoms';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { useTheme } from '@/context/theme';
 
 type Props<Value extends string> = {
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   value,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <View
       aria-label={label}
@@ -34,7 +36,11 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             onPress={() => onChange(option.value)}
             role="radio"
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[
+              styles.segment,
+              hasLargeText && styles.stackedSegment,
+              isSelected && { backgroundColor: colors.surface },
+            ]}
           >
             <Typography centered color={isSelected ? 'text' : 'muted'} variant="captionStrong">
               {option.label}
@@ -55,5 +61,6 @@ const styles = StyleSheet.create({
     minWidth: '24%',
     paddingHorizontal: 6,
   },
+  stackedSegment: { minWidth: '100%' },
   track: { borderRadius: 14, flexDirection: 'row', flexWrap: 'wrap', padding: 3 },
 });

@@ -40,7 +40,13 @@ function SheetSurface({ children, onClose, title }: Props): ReactNode {
         behavior="padding"
         style={[styles.anchor, { marginTop: insets.top + 12 }]}
       >
-        <Reveal offsetY={48} style={[styles.panel, { backgroundColor: colors.background }]}>
+        <Reveal
+          offsetY={48}
+          style={[
+            styles.panel,
+            { backgroundColor: colors.background, boxShadow: `0 -1px 0 ${colors.border}` },
+          ]}
+        >
           <Row spread style={styles.header}>
             <Typography role="heading" variant="heading">
               {title}

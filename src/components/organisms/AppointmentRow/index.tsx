@@ -13,6 +13,7 @@ import type { LocalAppointment, SyncState } from '@/domain/types';
 import { metrics } from '@/assets/theme';
 import { Column, Icon, IconButton, Pill, Row, Touchable, Typography } from '@/components/atoms';
 import { SyncPill } from '@/components/molecules';
+import { useHasLargeText } from '@/components/useHasLargeText';
 import { hasStarted, needsDocumentation } from '@/domain/appointments';
 import { countMinutesBetween, toLocalTime } from '@/domain/calendar';
 import { formatDuration } from '@/i18n/format';
@@ -56,6 +57,7 @@ export function AppointmentRow(props: Props): ReactNode {
   const { appointment, entrySyncState, hasDraft, now, onOpenMenu, onPress, title, workerName } =
     props;
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const startTime = toLocalTime(appointment.start);
   const minutesUntilStart = Math.ceil(countMinutesBetween(now, appointment.start));
   const startsSoon =
@@ -71,8 +73,8 @@ export function AppointmentRow(props: Props): ReactNode {
 
   return (
     <Row>
-      <Touchable onPress={onPress} style={styles.content}>
-        <Column gap={2}>
+      <Touchable onPress={onPress} style={[styles.content, hasLargeText && styles.stackedContent]}>
+        <Column gap={2} style={hasLargeText && styles.inlineTimes}>
           <Typography color={titleColor} tabular variant="strong">
             {startTime}
           </Typography>
@@ -80,7 +82,7 @@ export function AppointmentRow(props: Props): ReactNode {
             {toLocalTime(appointment.end)}
           </Typography>
         </Column>
-        <Column gap={2} grow>
+        <Column gap={2} grow={!hasLargeText}>
           <Column gap={2} style={onOpenMenu && styles.menuClearance}>
             <Typography color={titleColor} variant="strong">
               {title}
@@ -97,7 +99,7 @@ export function AppointmentRow(props: Props): ReactNode {
             {appointment.syncState && !entrySyncState && <SyncPill state={appointment.syncState} />}
           </Row>
         </Column>
-        {!onOpenMenu && <Icon glyph={ChevronRight} />}
+        {!onOpenMenu && !hasLargeText && <Icon glyph={ChevronRight} />}
       </Touchable>
       {onOpenMenu && (
         <Column style={styles.menu}>
@@ -105,6 +107,7 @@ export function AppointmentRow(props: Props): ReactNode {
             icon={EllipsisVertical}
             label={t('appointments.menu', { time: startTime })}
             onPress={onOpenMenu}
+            variant="row"
           />
         </Column>
       )}
@@ -114,8 +117,10 @@ export function AppointmentRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', gap: metrics.gap, paddingVertical: 13 },
+  inlineTimes: { alignItems: 'baseline', flexDirection: 'row', gap: metrics.gap },
   // Positioned over the row's corner, so that the pills keep the full width.
   menu: { position: 'absolute', right: -12, top: 2 },
   menuClearance: { paddingRight: 32 },
   pills: { marginTop: 5 },
+  stackedContent: { flexDirection: 'column', gap: 2 },
 });

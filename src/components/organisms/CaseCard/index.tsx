@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CaseFile } from '@/domain/types';
 
-import { Avatar, Card, Column, Icon, Meter, Row, Typography } from '@/components/atoms';
+import { Avatar, Card, Column, Decoration, Icon, Meter, Row, Typography } from '@/components/atoms';
 import { calculateMonthUsage } from '@/domain/caseHours';
 import { formatHourCount, formatHours } from '@/i18n/format';
 
@@ -17,7 +17,9 @@ export function CaseCard({ caseFile, date, onPress }: Props): ReactNode {
   return (
     <Card onPress={onPress}>
       <Row>
-        <Avatar name={caseFile.name} />
+        <Decoration>
+          <Avatar name={caseFile.name} />
+        </Decoration>
         <Column gap={2} grow>
           <Typography variant="strong">{caseFile.name}</Typography>
           <Typography color="muted" variant="caption">

@@ -16,7 +16,7 @@ export function PositionList({ positions }: Props): ReactNode {
   return (
     <CardList>
       {positions.map(({ amountCents, endDate, minutes, rateCents, startDate }) => (
-        <Column gap={2} key={startDate} style={styles.row}>
+        <Column accessible gap={2} key={startDate} style={styles.row} tabIndex={0}>
           <AmountRow
             amountCents={amountCents}
             label={`${formatDate(startDate, 'dayMonthShort')} – ${formatDate(endDate, 'dayMonthShort')}`}

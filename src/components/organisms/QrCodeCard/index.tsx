@@ -1,4 +1,4 @@
-import Share2 from 'lucide-react-native/icons/share-2';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -71,7 +71,7 @@ export function QrCodeCard({
       </View>
       {children}
       <Button
-        icon={Share2}
+        icon={Share}
         label={shareLabel}
         onPress={() => imageRef.current?.toDataURL(shareImage)}
         variant="soft"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/atoms';
 import { DateTimeField } from '@/components/molecules';
@@ -10,14 +10,18 @@ import { DateTimeField } from '@/components/molecules';
 type Props = { maximumDate?: string };
 type VisitStart = { date: string; startTime: string };
 
+const DATE_WIDTH = 160;
+const TIME_WIDTH = 110;
+
 /** Edits `date` and `startTime` of the surrounding FormProvider. */
 export function VisitStartFields({ maximumDate }: Props): ReactNode {
   const { t } = useTranslation();
   const date = useController<VisitStart>({ name: 'date' });
   const startTime = useController<VisitStart>({ name: 'startTime' });
+  const { fontScale } = useWindowDimensions();
   return (
     <Row align="flex-start" wrap>
-      <Column style={styles.date}>
+      <Column style={[styles.field, { flexBasis: DATE_WIDTH * fontScale }]}>
         <DateTimeField
           errorCode={date.fieldState.error?.message}
           label={t('entries.date')}
@@ -27,7 +31,7 @@ export function VisitStartFields({ maximumDate }: Props): ReactNode {
           value={date.field.value}
         />
       </Column>
-      <Column style={styles.time}>
+      <Column style={[styles.field, { flexBasis: TIME_WIDTH * fontScale }]}>
         <DateTimeField
           label={t('entries.startTime')}
           mode="time"
@@ -40,6 +44,5 @@ export function VisitStartFields({ maximumDate }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  date: { flexBasis: 160, flexGrow: 1 },
-  time: { flexBasis: 110, flexGrow: 1 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

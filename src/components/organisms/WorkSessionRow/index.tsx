@@ -7,7 +7,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Pill, Row, Touchable, Typography } from '@/components/atoms';
+import { Column, Decoration, IconTile, Pill, Row, Touchable, Typography } from '@/components/atoms';
 import { SyncPill } from '@/components/molecules';
 import { calculateWorkedMinutes, isEndMissing, type WorkSession } from '@/domain/workSessions';
 import { formatHours } from '@/i18n/format';
@@ -27,7 +27,9 @@ export function WorkSessionRow({ now, onPress, session }: Props): ReactNode {
 
   const content = (
     <Row align="flex-start" style={styles.row}>
-      <IconTile icon={METHOD_ICONS[method]} tone={isRunning ? 'success' : 'primary'} />
+      <Decoration>
+        <IconTile icon={METHOD_ICONS[method]} tone={isRunning ? 'success' : 'primary'} />
+      </Decoration>
       <Column gap={2} grow>
         <Row gap={4} spread wrap>
           <Typography tabular variant="strong">

@@ -40,10 +40,10 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame floatingAction={floatingAction} footer={footer} header={header}>
       <FlatList
-        contentContainerStyle={getContentPadding({ floatingAction })}
+        contentContainerStyle={[styles.grow, getContentPadding({ floatingAction })]}
         ItemSeparatorComponent={spaced ? RowGap : undefined}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<View>{emptyState}</View>}
+        ListEmptyComponent={<View style={styles.grow}>{emptyState}</View>}
         ListFooterComponent={
           listFooter ? <Column style={styles.spaceAbove}>{listFooter}</Column> : undefined
         }
@@ -59,6 +59,7 @@ export function ListScreen<Item>({
 }
 
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
   spaceAbove: { paddingTop: metrics.gap },
   spaceBelow: { paddingBottom: metrics.gap },
 });
