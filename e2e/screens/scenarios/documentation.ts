@@ -1,5 +1,5 @@
 import { CASE_DETAIL } from './cases';
-import { fillField, type Scenario, setPhoneState, type Step, waitForText } from './scenario';
+import { fillField, type Scenario, type Step, waitForText } from './scenario';
 
 const WRITE_ENTRY = [
   '11:00',
