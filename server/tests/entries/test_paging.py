@@ -6,10 +6,7 @@ from fallnah.pagination import encode_cursor
 from tests.entries.requests import (
     list_entry_ids,
 )
-from tests.factories import (
-    create_entry,
-    create_goal,
-)
+from tests.factories import create_appointment, create_entry, create_goal
 
 
 async def get_page(client, case, **parameters):
@@ -65,3 +62,15 @@ async def test_goal_id_filters_the_list(worker_client, case, worker):
     await create_entry(case, worker)
 
     assert await list_entry_ids(worker_client, case, goalId=str(goal.id)) == [str(entry.id)]
+
+
+async def test_listed_entry_has_the_json_of_the_response_model(worker_client, case, worker):
+    appointment, goal = await create_appointment(case, worker), await create_goal(case)
+    entry = await create_entry(
+        case, worker, appointment_id=appointment.id, goal_id=goal.id, place="Büro", lat=51.5, lng=7
+    )
+    history = (await worker_client.get(f"/entries/{entry.id}/history")).json()
+
+    response = await worker_client.get(f"/cases/{case.id}/entries")
+
+    assert response.json() == {"items": [history["current"]], "nextCursor": None}

@@ -1,14 +1,14 @@
 from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 from fastapi.responses import JSONResponse
 
 from fallnah.access.authorization import authorize_case
 from fallnah.access.conflicts import run_versioned_edit
 from fallnah.auth.dependencies import CurrentCaller
 from fallnah.database import DatabaseSession
-from fallnah.entries import queries, service
+from fallnah.entries import pages, queries, service
 from fallnah.entries.schemas import (
     EntryConflictResponse,
     EntryHistoryResponse,
@@ -57,13 +57,14 @@ async def get_entry_history(
     return await queries.get_entry_history(session, case, entry_id)
 
 
-@router.get("/cases/{case_id}/entries")
+@router.get("/cases/{case_id}/entries", response_model=EntryPage)
 async def list_entries(
     case_id: UUID,
     session: DatabaseSession,
     caller: CurrentCaller,
     cursor: str | None = None,
     goal_id: Annotated[UUID | None, Query(alias="goalId")] = None,
-) -> EntryPage:
+) -> Response:
     case = await authorize_case(session, caller, case_id, "view")
-    return await queries.list_entries(session, case, cursor, goal_id)
+    body = await pages.load_entry_page_json(session, case, cursor, goal_id)
+    return Response(body, media_type="application/json")
