@@ -19,6 +19,9 @@ class Change(BaseModel):
     topic: str
     user_ids: list[UUID] | None
 
+    def is_addressed_to(self, user_id: UUID) -> bool:
+        return self.user_ids is None or user_id in self.user_ids
+
 
 ASSIGNED_WORKER_IDS = (
     select(func.array_agg(CaseAssignment.worker_id))

@@ -1,9 +1,11 @@
 """Engine creation and the per-request transaction."""
 
+import asyncio
 from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
 from typing import Annotated, Any
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
 from asyncpg import InterfaceError, PostgresError
 from fastapi import Depends, Request
@@ -32,6 +34,8 @@ PREPARED_STATEMENT_COUNT = 300
 # SQLAlchemy does not wrap the exceptions that asyncpg raises while it connects.
 STORAGE_ERRORS = (DBAPIError, InterfaceError, OSError, PoolTimeoutError, PostgresError)
 
+POOL_SEMAPHORES: WeakKeyDictionary[AsyncEngine, asyncio.Semaphore] = WeakKeyDictionary()
+
 
 def build_driver_url(database_url: str, driver: str) -> URL:
     return make_url(database_url).set(drivername=f"postgresql+{driver}")
@@ -56,9 +60,24 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 
 @asynccontextmanager
+async def reserve_connection(engine: AsyncEngine) -> AsyncIterator[None]:
+    """Admit POOL_SIZE transactions at a time, in arrival order.
+
+    The pool's own queue lets a new request overtake waiting ones, which then time out under load.
+    """
+    semaphore = POOL_SEMAPHORES.setdefault(engine, asyncio.Semaphore(POOL_SIZE))
+    async with asyncio.timeout(POOL_TIMEOUT_SECONDS if semaphore.locked() else None):
+        await semaphore.acquire()
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+@asynccontextmanager
 async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
     """Commit on exit. After an exception, closing the session rolls back."""
-    async with AsyncSession(engine, expire_on_commit=False) as session:
+    async with reserve_connection(engine), AsyncSession(engine, expire_on_commit=False) as session:
         yield session
         await session.commit()
 

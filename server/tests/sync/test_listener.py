@@ -82,3 +82,29 @@ async def test_buffer_overflow_closes_the_subscription():
 
     with pytest.raises(listener.SubscriptionClosedError):
         await subscription.receive_changes(deadline=0)
+
+
+def build_change(topic, *user_ids):
+    return Change(org_id=uuid4(), topic=topic, user_ids=user_ids)
+
+
+async def test_restricted_subscription_ignores_changes_for_other_users():
+    subscription, user_id = listener.Subscription(), uuid4()
+    own_change = build_change("time", user_id)
+    subscription.restrict_to_recipient(user_id)
+
+    subscription.add_change(build_change("time", uuid4()))
+    subscription.add_change(own_change)
+
+    assert await subscription.receive_changes(deadline=0) == [own_change]
+
+
+async def test_team_change_lifts_the_restriction():
+    subscription = listener.Subscription()
+    changes = [build_change("team"), build_change("billing")]
+    subscription.restrict_to_recipient(uuid4())
+
+    for change in changes:
+        subscription.add_change(change)
+
+    assert await subscription.receive_changes(deadline=0) == changes

@@ -31,8 +31,19 @@ class Subscription:
         self._pending_changes: list[Change] = []
         self._readable = asyncio.Event()
         self._closed = False
+        self._recipient_id: UUID | None = None
+
+    def restrict_to_recipient(self, user_id: UUID | None) -> None:
+        """Ignore changes for users other than user_id, until the next `team` change."""
+        if not self._pending_changes:
+            self._recipient_id = user_id
 
     def add_change(self, change: Change) -> None:
+        if change.topic == "team":
+            # It can be a promotion, after which the subscriber receives every change.
+            self._recipient_id = None
+        if self._recipient_id and not change.is_addressed_to(self._recipient_id):
+            return
         if len(self._pending_changes) >= MAX_PENDING_CHANGES:
             self.close()
             return

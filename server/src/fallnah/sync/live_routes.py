@@ -78,6 +78,7 @@ async def forward_changes(
     while True:
         heartbeat_deadline = loop.time() + HEARTBEAT_INTERVAL_SECONDS
         while loop.time() < heartbeat_deadline:
+            subscription.restrict_to_recipient(None if caller.is_manager else caller.id)
             changes = await subscription.receive_changes(heartbeat_deadline)
             # A `team` change can be a promotion, which makes caller one of its recipients.
             if any(change.topic == "team" or is_recipient(caller, change) for change in changes):
@@ -90,7 +91,7 @@ async def forward_changes(
 
 
 def is_recipient(caller: Caller, change: Change) -> bool:
-    return caller.is_manager or change.user_ids is None or caller.id in change.user_ids
+    return caller.is_manager or change.is_addressed_to(caller.id)
 
 
 async def load_caller(websocket: WebSocket, token: str) -> Caller:
