@@ -1,31 +1,58 @@
-"""Reads attachments. One that belongs to an entry is visible exactly when that entry is."""
+"""Reads attachments. One that belongs to an entry is at least as confidential as that entry."""
 
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, exists, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from fallnah.access.authorization import AuthorizedCase
 from fallnah.access.caller import Caller
-from fallnah.access.policy import build_case_filter, build_entry_filter
+from fallnah.access.policy import build_case_filter, build_confidential_reader_filter
 from fallnah.attachments.schemas import AttachmentPage, AttachmentResponse
 from fallnah.models.attachments import Attachment
 from fallnah.models.cases import Case
-from fallnah.models.entries import Entry
+from fallnah.models.entries import Entry, EntryRevision
 from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from fallnah.schemas import Instant
 
 ATTACHMENT_SORT_KEY = TypeAdapter(tuple[Instant, UUID])
 HAS_ENTRY = exists().where(Entry.id == Attachment.entry_id)
 
+NEXT_REVISION = aliased(EntryRevision)
+REVISION_SUPERSEDED_AT = func.coalesce(
+    select(NEXT_REVISION.updated_at)
+    .filter_by(entry_id=EntryRevision.entry_id, version=EntryRevision.version + 1)
+    .correlate(EntryRevision)
+    .scalar_subquery(),
+    Entry.updated_at,
+)
+# True if the entry has been confidential at any time since the upload.
+IS_CONFIDENTIAL = or_(
+    Entry.confidential,
+    exists()
+    .where(
+        EntryRevision.entry_id == Entry.id,
+        EntryRevision.confidential,
+        Attachment.uploaded_at <= REVISION_SUPERSEDED_AT,
+    )
+    .correlate_except(EntryRevision),
+)
+
 
 def build_attachment_filter(caller: Caller) -> ColumnElement[bool]:
     """Match the attachments that caller may read. Requires a join to Case."""
+    if caller.is_manager:
+        # Deleting an entry hides from managers only the files of the user who deleted it.
+        entry_filter = or_(~Entry.deleted, Attachment.uploaded_by_id != Entry.updated_by_id)
+    else:
+        may_read = or_(build_confidential_reader_filter(caller), ~IS_CONFIDENTIAL)
+        entry_filter = and_(~Entry.deleted, may_read)
     return and_(
         build_case_filter(caller),
         ~Attachment.deleted,
-        or_(Attachment.entry_id.is_(None), HAS_ENTRY.where(build_entry_filter(caller))),
+        or_(Attachment.entry_id.is_(None), HAS_ENTRY.where(entry_filter)),
     )
 
 
@@ -34,7 +61,7 @@ async def load_attachments(
 ) -> list[AttachmentResponse]:
     """Return attachments, newest first. conditions must restrict them to the caller."""
     rows = await session.execute(
-        select(Attachment.__table__, HAS_ENTRY.where(Entry.confidential).label("confidential"))
+        select(Attachment.__table__, HAS_ENTRY.where(IS_CONFIDENTIAL).label("confidential"))
         .join_from(Attachment, Case)
         .where(*conditions)
         .order_by(Attachment.uploaded_at.desc(), Attachment.id.desc())

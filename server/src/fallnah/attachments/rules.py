@@ -1,8 +1,8 @@
-"""Identifies a file's type from its content. The client's name and MIME type are never used."""
+"""Identifies a file's type from its content. Its name only selects among that type's variants."""
 
 import codecs
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from io import BytesIO
 from pathlib import PurePosixPath
 from urllib.parse import unquote
@@ -16,6 +16,8 @@ MAX_FILE_STEM_LENGTH = 100
 class FileType:
     extension: str
     content_type: str
+    # Types with the same signature, which only the extension distinguishes.
+    variants: tuple["FileType", ...] = ()
 
 
 OFFICE_PREFIX = "application/vnd.openxmlformats-officedocument"
@@ -25,7 +27,38 @@ JPEG = FileType("jpg", "image/jpeg")
 PNG = FileType("png", "image/png")
 HEIC = FileType("heic", "image/heic")
 PDF = FileType("pdf", "application/pdf")
-TEXT = FileType("txt", "text/plain")
+RTF = FileType("rtf", "application/rtf")
+TEXT = FileType("txt", "text/plain", variants=(FileType("csv", "text/csv"),))
+DOCX = FileType(
+    "docx",
+    f"{OFFICE_PREFIX}.wordprocessingml.document",
+    variants=(
+        FileType("docm", "application/vnd.ms-word.document.macroEnabled.12"),
+        FileType("dotx", f"{OFFICE_PREFIX}.wordprocessingml.template"),
+        FileType("dotm", "application/vnd.ms-word.template.macroEnabled.12"),
+    ),
+)
+XLSX = FileType(
+    "xlsx",
+    f"{OFFICE_PREFIX}.spreadsheetml.sheet",
+    variants=(
+        FileType("xlsm", "application/vnd.ms-excel.sheet.macroEnabled.12"),
+        FileType("xltx", f"{OFFICE_PREFIX}.spreadsheetml.template"),
+        FileType("xltm", "application/vnd.ms-excel.template.macroEnabled.12"),
+    ),
+)
+PPTX = FileType(
+    "pptx",
+    f"{OFFICE_PREFIX}.presentationml.presentation",
+    variants=(
+        FileType("pptm", "application/vnd.ms-powerpoint.presentation.macroEnabled.12"),
+        FileType("potx", f"{OFFICE_PREFIX}.presentationml.template"),
+        FileType("ppsx", f"{OFFICE_PREFIX}.presentationml.slideshow"),
+    ),
+)
+ENCRYPTED_OFFICE = replace(
+    DOCX, variants=(*DOCX.variants, XLSX, *XLSX.variants, PPTX, *PPTX.variants)
+)
 PHOTO_TYPES = (JPEG, PNG, HEIC)
 
 TYPES_BY_SIGNATURE = {
@@ -33,16 +66,19 @@ TYPES_BY_SIGNATURE = {
     rb"\x89PNG\r\n\x1a\n": PNG,
     rb"(?s).{4}ftyp(heic|heix|mif1|msf1)": HEIC,
     rb"%PDF-": PDF,
+    rb"\{\\rtf": RTF,
 }
-TYPES_BY_ZIP_MEMBER = {
-    "word/document.xml": FileType("docx", f"{OFFICE_PREFIX}.wordprocessingml.document"),
-    "xl/workbook.xml": FileType("xlsx", f"{OFFICE_PREFIX}.spreadsheetml.sheet"),
-    "ppt/presentation.xml": FileType("pptx", f"{OFFICE_PREFIX}.presentationml.presentation"),
+TYPES_BY_ZIP_MEMBER_PREFIX = {
+    # Word Online names this member `word/document2.xml`.
+    "word/document": DOCX,
+    "xl/workbook.xml": XLSX,
+    "ppt/presentation.xml": PPTX,
 }
 TYPES_BY_OLE_STREAM = {
     "WordDocument": FileType("doc", "application/msword"),
     "PowerPoint Document": FileType("ppt", "application/vnd.ms-powerpoint"),
     "Workbook": FileType("xls", "application/vnd.ms-excel"),
+    "EncryptedPackage": ENCRYPTED_OFFICE,
 }
 OPEN_DOCUMENT_TYPES = (
     FileType("odt", f"{OPEN_DOCUMENT_PREFIX}.text"),
@@ -52,6 +88,8 @@ OPEN_DOCUMENT_TYPES = (
 ZIP_SIGNATURE = b"PK\x03\x04"
 ZIP_HEADER_BYTES = 30
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1"
+# PDF readers accept leading bytes before a header within this range.
+PDF_HEADER_SEARCH_BYTES = 1024
 BINARY_BYTE = re.compile(rb"[\x00-\x08\x0e-\x1f]")
 
 
@@ -64,6 +102,8 @@ def detect_file_type(content: bytes) -> FileType | None:
         return detect_zip_type(content)
     if content.startswith(OLE_SIGNATURE):
         return detect_ole_type(content)
+    if b"%PDF-" in content[:PDF_HEADER_SEARCH_BYTES] and b"%%EOF" in content:
+        return PDF
     is_utf16 = content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
     return TEXT if is_utf16 or not BINARY_BYTE.search(content) else None
 
@@ -78,8 +118,8 @@ def detect_zip_type(content: bytes) -> FileType | None:
             member_names = archive.namelist()
     except (BadZipFile, NotImplementedError, ValueError):
         return None
-    for member_name, file_type in TYPES_BY_ZIP_MEMBER.items():
-        if member_name in member_names:
+    for prefix, file_type in TYPES_BY_ZIP_MEMBER_PREFIX.items():
+        if any(name.startswith(prefix) for name in member_names):
             return file_type
     return None
 
@@ -89,6 +129,13 @@ def detect_ole_type(content: bytes) -> FileType | None:
         if stream_name.encode("utf-16-le") in content:
             return file_type
     return None
+
+
+def select_variant(file_type: FileType, uploaded_name: str) -> FileType:
+    for variant in file_type.variants:
+        if uploaded_name.lower().endswith(f".{variant.extension}"):
+            return variant
+    return file_type
 
 
 def build_file_name(uploaded_name: str, file_type: FileType) -> str:

@@ -29,7 +29,9 @@ class AttachmentResponse(ApiModel):
     content_type: str
     caption: str
     size_bytes: int
-    confidential: bool = Field(description="Whether its entry is confidential.")
+    confidential: bool = Field(
+        description="Whether its entry has been confidential at any time since the upload."
+    )
     uploaded_by_id: UUID
     uploaded_at: dt.datetime
 

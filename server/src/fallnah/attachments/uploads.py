@@ -29,7 +29,8 @@ class StoredUpload:
 
 
 def store_upload(media_directory: Path, content: bytes, uploaded_name: str) -> StoredUpload:
-    file_type, contents = DECODING_EXECUTOR.submit(convert_upload, content).result()
+    detected_type, contents = DECODING_EXECUTOR.submit(convert_upload, content).result()
+    file_type = rules.select_variant(detected_type, uploaded_name)
     file_keys = store_files(media_directory, contents)
     is_photo = file_type in rules.PHOTO_TYPES
     return StoredUpload(

@@ -1,0 +1,46 @@
+import struct
+
+import pytest
+from PIL import ImageCms
+
+from fallnah.attachments.images import decode_image
+from fallnah.attachments.uploads import MAX_PHOTO_PIXEL_COUNT
+from tests.attachments.uploads import build_photo
+
+# Each EXIF field is a tag, a type, a count and a value.
+ROTATION_FIELD = (274, 3, 1, b"\6\0\0\0")
+MISTYPED_FIELDS = {
+    "make as float": (271, 11, 1, b"\0\0\x80\x3f"),
+    "resolution as text": (282, 2, 3, b"72\0\0"),
+    "software as integer": (305, 4, 1, b"\1\0\0\0"),
+    "positioning out of range": (531, 4, 1, b"\0\0\1\0"),
+}
+NAVY = (0, 0, 128)
+
+
+def build_exif(*fields):
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(fields))
+    return header + b"".join(struct.pack("<HHI4s", *field) for field in sorted(fields)) + bytes(4)
+
+
+def decode_photo(image_format, **options):
+    return decode_image(build_photo(image_format, size=(60, 40), **options), MAX_PHOTO_PIXEL_COUNT)
+
+
+@pytest.mark.parametrize("field_name", MISTYPED_FIELDS)
+def test_photo_with_a_mistyped_exif_tag_is_rotated(field_name):
+    exif = build_exif(ROTATION_FIELD, MISTYPED_FIELDS[field_name])
+
+    assert decode_photo("JPEG", exif=exif).size == (40, 60)
+
+
+def test_colour_profile_is_converted_to_srgb():
+    srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    # Swaps the red and the blue primary.
+    profile = srgb.replace(b"rXYZ", b"_XYZ").replace(b"bXYZ", b"rXYZ").replace(b"_XYZ", b"bXYZ")
+
+    assert decode_photo("PNG", icc_profile=profile).getpixel((0, 0)) == NAVY[::-1]
+
+
+def test_damaged_colour_profile_is_ignored():
+    assert decode_photo("PNG", icc_profile=b"damaged").getpixel((0, 0)) == NAVY
