@@ -97,3 +97,38 @@ async def test_supplementary_record_has_only_the_late_entry(worker_client, case,
     assert "Summe dieses Nachtrags 1,50 Std." in text
     assert "Im Monat insgesamt 2,25 Std." in text
     assert "Early" not in text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("Kindes\u00adwohl", "Kindeswohl"),
+        ("mit \u2068Mia\u2069 und \u2066Ben\u2069.", "mit Mia und Ben."),
+        ("Gut 👍 王芳", "Gut [U+1F44D] [U+738B][U+82B3]"),
+        ("1.\tAntrag", "1. Antrag"),
+    ],
+    ids=["soft hyphen", "directional isolates", "missing glyphs", "tab"],
+)
+async def test_special_characters_stay_readable(worker_client, case, worker, text, expected_text):
+    entry = await create_month_entry(case, worker, text=text)
+
+    assert expected_text in extract_text(await create_record_pdf(worker_client, case, [entry]))
+
+
+async def test_record_states_its_hours_outside_the_approval(worker_client, case, worker):
+    await create_approval_period(case, end_date=dt.date(2026, 10, 15))
+    entries = [
+        await create_month_entry(case, worker, date=dt.date(2026, 10, 15), duration_minutes=60),
+        await create_month_entry(case, worker, date=dt.date(2026, 10, 16), duration_minutes=90),
+    ]
+
+    text = extract_text(await create_record_pdf(worker_client, case, entries))
+
+    assert "Summe geleistet 2,50 Std. Davon außerhalb des Bewilligungszeitraums 1,50 Std." in text
+
+
+async def test_record_within_the_approval_has_no_such_line(worker_client, case, worker):
+    await create_approval_period(case)
+    entry = await create_month_entry(case, worker)
+
+    assert "außerhalb" not in extract_text(await create_record_pdf(worker_client, case, [entry]))

@@ -4,6 +4,7 @@ reportlab's own Paragraph parses markup, which drops words and can embed server 
 lacks right-to-left text and takes quadratic time to split many lines across pages.
 """
 
+import re
 import unicodedata
 from collections.abc import Iterator
 
@@ -12,11 +13,15 @@ from bidi import get_base_level, get_display
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.utils import simpleSplit
-from reportlab.pdfbase.pdfmetrics import stringWidth
+from reportlab.pdfbase.pdfmetrics import getFont, stringWidth
 from reportlab.platypus import Flowable
 
 from fallnah.pdf.styles import BODY
 
+# Keeps a two-line cell, such as a date and its time, on one page.
+MIN_SPLIT_LINE_COUNT = 2
+# The soft hyphen and the directional isolates. Screens hide them, but reportlab would draw them.
+INVISIBLE_CHARACTER = re.compile(r"[\u00ad\u2066-\u2069]")
 # DejaVu Sans has no glyph for U+FDF2, the ligature in names such as Abdullah.
 ARABIC_RESHAPER = ArabicReshaper({"delete_harakat": False, "ARABIC LIGATURE ALLAH": False})
 
@@ -24,12 +29,26 @@ ARABIC_RESHAPER = ArabicReshaper({"delete_harakat": False, "ARABIC LIGATURE ALLA
 def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Flowable:
     """Return a paragraph that shows text verbatim, with its line breaks and writing direction."""
     # reportlab does not position combining marks, so accented letters must be precomposed.
-    return PlainParagraph(unicodedata.normalize("NFC", text), style)
+    return PlainParagraph(unicodedata.normalize("NFC", INVISIBLE_CHARACTER.sub("", text)), style)
+
+
+def escape_missing_glyphs(line: str, font_name: str) -> str:
+    """Replace each character that the font cannot draw with its code point, as in `[U+1F44D]`."""
+    glyphs_by_code_point = getFont(font_name).face.charToGlyph
+    return "".join(
+        character
+        if ord(character) in glyphs_by_code_point or character.isspace()
+        else f"[U+{ord(character):04X}]"
+        for character in line
+    )
 
 
 def wrap_line(line: str, style: ParagraphStyle, max_width: float) -> Iterator[str]:
     """Break line between words, and inside a word that is wider than max_width."""
-    for wrapped_line in simpleSplit(line, style.fontName, style.fontSize, max_width) or [""]:
+    escaped_line = escape_missing_glyphs(line, style.fontName)
+    for wrapped_line in simpleSplit(escaped_line, style.fontName, style.fontSize, max_width) or [
+        ""
+    ]:
         start_index, width = 0, 0.0
         for index, character in enumerate(wrapped_line):
             character_width = stringWidth(character, style.fontName, style.fontSize)
@@ -67,7 +86,7 @@ class LineBlock(Flowable):
         # A table passes the cell's width including its padding, so the wrapped width has priority.
         self.wrap(self.width or available_width, available_height)
         line_count = int(available_height // self.style.leading)
-        if line_count < 1:
+        if line_count < MIN_SPLIT_LINE_COUNT:
             return []
         return [
             LineBlock(self.lines[:line_count], self.style),

@@ -7,7 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from reportlab.lib.units import mm
-from reportlab.platypus import Flowable, Image, KeepTogether, Spacer, Table
+from reportlab.platypus import Flowable, Image, Spacer, Table
 
 from fallnah.cases.schemas import CaseResponse
 from fallnah.dates import get_month_bounds
@@ -15,6 +15,7 @@ from fallnah.models.organisations import Organisation, WelfareOffice
 from fallnah.pdf import styles
 from fallnah.pdf.document import CONTENT_WIDTH, render_document
 from fallnah.pdf.formats import HELP_TYPE_NAMES, format_date, format_hours, format_month_name
+from fallnah.pdf.tables import TableWithFooter
 from fallnah.pdf.text import build_paragraph
 from fallnah.service_records.schemas import ServiceMonthResponse, ServiceRow
 
@@ -26,8 +27,7 @@ DATE_WIDTH = 26 * mm
 WORKER_WIDTH = 32 * mm
 DURATION_WIDTH = 22 * mm
 TEXT_WIDTH = CONTENT_WIDTH - DATE_WIDTH - WORKER_WIDTH - DURATION_WIDTH
-# Keeps a row's date and time, which take two lines, on one page.
-MIN_SPLIT_HEIGHT = 36
+TOTAL_WIDTH = 40 * mm
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,8 +52,9 @@ def render_record(content: RecordContent) -> bytes:
         Spacer(0, SECTION_GAP),
         build_details_table(content),
         Spacer(0, SECTION_GAP),
-        build_rows_table(content.service_month.unsigned_rows),
-        KeepTogether([build_totals_table(content.service_month), *build_signature_block(content)]),
+        TableWithFooter(
+            build_rows_table(content.service_month.unsigned_rows), build_confirmation(content)
+        ),
     ]
     footer = f"{title} · Az. {content.case.client_ref}\nNachweis-ID {content.id}"
     return render_document(flowables, title=title, author=content.organisation.name, footer=footer)
@@ -118,7 +119,7 @@ def build_rows_table(rows: list[ServiceRow]) -> Table:
         repeatRows=1,
         # Splitting between rows first would repeat the header above a long row, in mid-page.
         splitByRow=0,
-        splitInRow=MIN_SPLIT_HEIGHT,
+        splitInRow=1,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("TOPPADDING", (0, 0), (-1, -1), 4),
@@ -129,24 +130,47 @@ def build_rows_table(rows: list[ServiceRow]) -> Table:
     )
 
 
-def build_totals_table(service_month: ServiceMonthResponse) -> Table:
-    minutes_by_label = {"Summe geleistet": service_month.unsigned_minutes}
+def build_confirmation(content: RecordContent) -> Table:
+    return Table(
+        [[[build_totals_table(content), *build_signature_block(content)]]],
+        colWidths=CONTENT_WIDTH,
+        style=[
+            ("LEFTPADDING", (0, 0), (-1, -1), 0),
+            ("RIGHTPADDING", (0, 0), (-1, -1), 0),
+            ("TOPPADDING", (0, 0), (-1, -1), 0),
+        ],
+    )
+
+
+def calculate_totals(content: RecordContent) -> dict[str, int]:
+    """Return minutes by label, in print order."""
+    service_month, periods = content.service_month, content.case.approval_periods
+    total_label = "Summe dieses Nachtrags" if service_month.records else "Summe geleistet"
+    totals = {total_label: service_month.unsigned_minutes}
+    outside_period_minutes = sum(
+        row.duration_minutes
+        for row in service_month.unsigned_rows
+        if not any(period.start_date <= row.date <= period.end_date for period in periods)
+    )
+    if outside_period_minutes:
+        totals["Davon außerhalb des Bewilligungszeitraums"] = outside_period_minutes
     if service_month.records:
         signed_minutes = sum(record.total_minutes for record in service_month.records)
-        minutes_by_label = {
-            "Summe dieses Nachtrags": service_month.unsigned_minutes,
-            "Bereits nachgewiesen": signed_minutes,
-            "Im Monat insgesamt": signed_minutes + service_month.unsigned_minutes,
-        }
+        totals["Bereits nachgewiesen"] = signed_minutes
+        totals["Im Monat insgesamt"] = signed_minutes + service_month.unsigned_minutes
+    return totals
+
+
+def build_totals_table(content: RecordContent) -> Table:
     return Table(
         [
             [
                 build_paragraph(label, styles.BOLD),
                 build_paragraph(format_hours(minutes), styles.BOLD_RIGHT),
             ]
-            for label, minutes in minutes_by_label.items()
+            for label, minutes in calculate_totals(content).items()
         ],
-        colWidths=CONTENT_WIDTH / 2,
+        colWidths=[CONTENT_WIDTH - TOTAL_WIDTH, TOTAL_WIDTH],
         style=[("BACKGROUND", (0, 0), (-1, 0), styles.FILL_COLOR)],
     )
 

@@ -11,7 +11,7 @@ from fallnah.access.authorization import AuthorizedCase
 from fallnah.cases.service import get_case, lock_case
 from fallnah.dates import get_current_instant
 from fallnah.errors import NoAccessError, RuleViolationError
-from fallnah.media import store_file
+from fallnah.media import store_files
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
 from fallnah.models.service_records import ServiceRecord
@@ -87,7 +87,7 @@ async def lock_unsigned_entries(
         select(Entry.id)
         .where(build_month_filter(case, request.month), Entry.service_record_id.is_(None))
         # Invoicing locks entries in the same order, which prevents a deadlock.
-        .order_by(Entry.date, Entry.start_time, Entry.id)
+        .order_by(Entry.id)
         .with_for_update()
     )
     service_month = await get_service_month(session, case, request.month)
@@ -105,14 +105,15 @@ def store_record_files(
 ) -> ServiceRecord:
     """Render and store the files, and return the row that references them."""
     pdf = render_record(content)
+    signature_file_key, pdf_file_key = store_files(media_directory, [content.signature_png, pdf])
     return ServiceRecord(
         id=content.id,
         case_id=content.case.id,
         month=content.month,
         supplement_number=len(content.service_month.records),
         total_minutes=content.service_month.unsigned_minutes,
-        signature_file_key=store_file(media_directory, content.signature_png),
-        pdf_file_key=store_file(media_directory, pdf),
+        signature_file_key=signature_file_key,
+        pdf_file_key=pdf_file_key,
         pdf_sha256=sha256(pdf).hexdigest(),
         signer_name=content.signer_name,
         signed_at=content.signed_at,
