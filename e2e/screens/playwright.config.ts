@@ -27,5 +27,5 @@ export default defineConfig({
     },
     { ...previewServer, cwd: PROJECT_DIRECTORY },
   ],
-  workers: '100%',
+  workers: '75%',
 });

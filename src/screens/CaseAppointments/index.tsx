@@ -104,6 +104,7 @@ export function CaseAppointmentsScreen({
           <AppointmentItem
             appointment={item}
             entries={entries}
+            hidesUpcomingBadge
             now={now}
             title={formatRelativeDate(toLocalDate(item.start))}
             workerName={membersById.get(item.workerId)?.displayName}

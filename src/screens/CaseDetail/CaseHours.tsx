@@ -33,7 +33,8 @@ function MissingHoursNotice({ query }: Pick<Props, 'query'>): ReactNode {
 export function CaseHours({ caseFile, query }: Props): ReactNode {
   const today = toLocalDate(useNow());
   const [selectedMonth, setSelectedMonth] = useState<string>();
-  const month = selectedMonth ?? toMonth(today);
+  const lastActiveDate = caseFile.closedAt ? toLocalDate(caseFile.closedAt) : today;
+  const month = selectedMonth ?? toMonth(lastActiveDate);
   const isUsageKnown = isSnapshotMonth(month) || query.data !== undefined;
   return (
     <HoursCard

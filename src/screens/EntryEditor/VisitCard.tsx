@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import type { EntryFormValues } from '@/domain/entryForm';
 
-import { Avatar, Button, Card, Column, Divider, Row, Typography } from '@/components/atoms';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Decoration,
+  Divider,
+  Row,
+  Typography,
+} from '@/components/atoms';
 import { DurationStepper } from '@/components/molecules';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { formatDate, formatTimeRange } from '@/i18n/format';
@@ -35,7 +44,9 @@ export function VisitCard(): ReactNode {
         <VisitFields />
       ) : (
         <Row>
-          <Avatar name={caseName} />
+          <Decoration>
+            <Avatar name={caseName} />
+          </Decoration>
           <Column gap={2} grow>
             <Typography variant="strong">{caseName}</Typography>
             <Row gap={0} wrap>

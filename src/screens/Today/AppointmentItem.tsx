@@ -15,6 +15,7 @@ type Props = {
   appointment: LocalAppointment;
   /** Searched for the entry that documents appointment. */
   entries: LocalEntry[];
+  hidesUpcomingBadge?: boolean;
   now: string;
   title: string;
   workerName?: string;

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     marginBottom: -12,
     marginTop: -6,
     minHeight: metrics.touchTarget,
+    paddingVertical: 12,
   },
   actionLabel: { textDecorationLine: 'underline' },
   notice: {

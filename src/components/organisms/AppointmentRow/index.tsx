@@ -23,6 +23,8 @@ type Props = {
   /** The state of the entry that documents the appointment, if it is in the outbox. */
   entrySyncState?: SyncState;
   hasDraft: boolean;
+  /** Omits "Documentation open" before the start, where every row would have it. */
+  hidesUpcomingBadge?: boolean;
   now: string;
   /** Without it, the row shows a chevron instead of the menu button. */
   onOpenMenu?: () => void;
@@ -33,7 +35,12 @@ type Props = {
 
 const COUNTDOWN_MINUTES = 90;
 
-function DocumentationPill({ appointment, entrySyncState, now }: Props): ReactNode {
+function DocumentationPill({
+  appointment,
+  entrySyncState,
+  hidesUpcomingBadge,
+  now,
+}: Props): ReactNode {
   const { t } = useTranslation();
   if (entrySyncState) {
     return <SyncPill state={entrySyncState} />;
@@ -44,12 +51,12 @@ function DocumentationPill({ appointment, entrySyncState, now }: Props): ReactNo
   if (appointment.cancellation) {
     return <Pill icon={CalendarX} label={t(`today.badges.${appointment.cancellation}`)} />;
   }
+  const isStarted = hasStarted(appointment, now);
+  if (hidesUpcomingBadge && !isStarted) {
+    return null;
+  }
   return (
-    <Pill
-      icon={PenLine}
-      label={t('today.badges.open')}
-      tone={hasStarted(appointment, now) ? 'warning' : 'neutral'}
-    />
+    <Pill icon={PenLine} label={t('today.badges.open')} tone={isStarted ? 'warning' : 'neutral'} />
   );
 }
 
@@ -78,6 +85,11 @@ export function AppointmentRow(props: Props): ReactNode {
           <Typography color={titleColor} tabular variant="strong">
             {startTime}
           </Typography>
+          {hasLargeText && (
+            <Typography color="muted" variant="caption">
+              –
+            </Typography>
+          )}
           <Typography color="muted" tabular variant="caption">
             {toLocalTime(appointment.end)}
           </Typography>
@@ -117,7 +129,7 @@ export function AppointmentRow(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', gap: metrics.gap, paddingVertical: 13 },
-  inlineTimes: { alignItems: 'baseline', flexDirection: 'row', gap: metrics.gap },
+  inlineTimes: { alignItems: 'baseline', flexDirection: 'row', gap: 4 },
   // Positioned over the row's corner, so that the pills keep the full width.
   menu: { position: 'absolute', right: -12, top: 2 },
   menuClearance: { paddingRight: 32 },

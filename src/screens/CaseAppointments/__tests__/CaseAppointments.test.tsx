@@ -22,6 +22,16 @@ it('lists a visit that a manager planned offline for a worker', async () => {
   expect(screen.getByRole('button', { name: '14:00' })).toHaveTextContent(/Lena Brandt.*Pending/);
 });
 
+it('does not mark an upcoming visit as open documentation', async () => {
+  await openCaseAppointments([
+    buildAppointment({ end: '2027-01-20T11:00:00Z', start: '2027-01-20T10:00:00Z' }),
+  ]);
+
+  expect(screen.getByRole('button', { name: /Wed, 20 Jan/ })).not.toHaveTextContent(
+    /Documentation open/,
+  );
+});
+
 it('opens the menu instead of the entry editor for the visit of another worker', async () => {
   const { user } = await openCaseAppointments([buildAppointment()]);
   await pressRadio(user, 'Past');

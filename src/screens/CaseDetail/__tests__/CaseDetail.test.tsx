@@ -36,6 +36,22 @@ it('shows the hours of a month that the snapshot omits', async () => {
   expect(screen.getByText('18:30 of 20:00 h')).toBeOnTheScreen();
 });
 
+it('starts a closed case at the month of its closing', async () => {
+  const { phone } = await renderApp({
+    cases: [
+      buildCase({
+        closedAt: '2026-11-15T10:00:00Z',
+        status: 'closed',
+        usedMinutesByMonth: { '2026-11': 1110 },
+      }),
+    ],
+  });
+
+  await runAndSettle(() => phone.openLink(`fallnah://cases/${CASE_ID}`));
+
+  expect(await screen.findByText('18:30 of 20:00 h')).toBeOnTheScreen();
+});
+
 it('shows no total offline for a month that is not cached', async () => {
   const { user } = await openCaseOffline({ entries: [buildEntry()] });
 
