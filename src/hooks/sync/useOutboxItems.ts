@@ -15,10 +15,11 @@ export function useOutboxSubscription(): OutboxItem[] {
     isUserItem(item),
   );
   const [stableItems, setStableItems] = useState(items);
-  if (!shallowEqual(items, stableItems)) {
-    setStableItems(items);
+  if (shallowEqual(items, stableItems)) {
+    return stableItems;
   }
-  return stableItems;
+  setStableItems(items);
+  return items;
 }
 
 /** The user's queued work, as applied to the working set. */
