@@ -1,5 +1,6 @@
 """Application factory: `uvicorn --factory fallnah.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -103,4 +104,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     redirect_uvicorn_logs()
     app = build_api()
     app.state.settings = settings or load_settings(Settings)
+    # Keeps full garbage collections, which block the event loop, from scanning imported modules.
+    gc.freeze()
     return app
