@@ -25,13 +25,18 @@ async def wait_until(predicate):
 
 
 async def send_during_transaction(statement, *requests):
-    """Execute statement, commit once all requests wait for a lock, and return their responses."""
+    """Execute statement, commit once all requests wait for a lock, and return their responses.
+
+    Each request starts when the previous one is blocked, so they reach their locks in order.
+    """
+    tasks = []
 
     async def are_requests_blocked():
-        return len(await fetch_all(BLOCKED_PROCESSES)) == len(requests)
+        return len(await fetch_all(BLOCKED_PROCESSES)) == len(tasks)
 
     async with session_factory.begin() as session:
         await session.execute(statement)
-        responses = asyncio.gather(*requests)
-        await wait_until(are_requests_blocked)
-    return await responses
+        for request in requests:
+            tasks.append(asyncio.ensure_future(request))
+            await wait_until(are_requests_blocked)
+    return await asyncio.gather(*tasks)

@@ -135,3 +135,18 @@ async def test_trigger_rejects_changes_to_the_log(app, statement):
     async with session_factory() as session:
         with pytest.raises(DBAPIError, match="append-only"):
             await session.execute(text(statement))
+
+
+async def test_history_of_a_moved_entry_logs_a_view_of_both_cases(
+    manager_client, worker_client, manager, case, worker
+):
+    entry = await create_entry(case, worker)
+    new_case = await create_case(worker)
+    await put_entry(worker_client, entry.id, new_case, version=1)
+
+    await manager_client.get(f"/entries/{entry.id}/history")
+
+    case_ids = await fetch_all(
+        select(AccessLog.case_id).filter_by(user_id=manager.id, action="view")
+    )
+    assert sorted(case_ids) == sorted([case.id, new_case.id])

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select, update
 
+from fallnah.dates import get_current_instant
 from fallnah.models.appointments import Appointment
 from fallnah.models.cases import Case
 from tests.concurrency import send_during_transaction
@@ -203,3 +204,13 @@ async def test_manager_lists_every_workers_appointments_of_one_case(
 
     listed_ids = [item["id"] for item in response.json()["items"]]
     assert listed_ids == [str(earlier_appointment.id), str(appointment.id)]
+
+
+async def test_case_list_reaches_the_end_of_a_52_week_series(manager_client, case, worker):
+    appointment = await create_appointment(
+        case, worker, get_current_instant() + dt.timedelta(weeks=52)
+    )
+
+    response = await manager_client.get(f"/cases/{case.id}/appointments")
+
+    assert [item["id"] for item in response.json()["items"]] == [str(appointment.id)]

@@ -85,8 +85,8 @@ async def list_invoices(client, query=""):
     return await request_json(client, "GET", f"/invoices?{query}")
 
 
-async def post_payment(client, invoice, amount_cents, payment_id=None):
-    body = {"id": str(payment_id or uuid4()), "date": "2026-11-20", "amountCents": amount_cents}
+async def post_payment(client, invoice, amount_cents, payment_id=None, date="2026-11-02"):
+    body = {"id": str(payment_id or uuid4()), "date": date, "amountCents": amount_cents}
     return await client.post(f"/invoices/{invoice['id']}/payments", json=body)
 
 

@@ -86,3 +86,19 @@ async def test_export_is_logged(manager_client, case, entries):
     await export_rows(manager_client)
 
     assert await fetch_all(select(AccessLog.action).filter_by(case_id=case.id)) == ["export"]
+
+
+@pytest.mark.parametrize("client_ref", ["0041270000123456789", "51.3", "4/2026", "12E3", "MAI-26"])
+async def test_numeric_or_date_like_reference_stays_text(manager_client, worker, client_ref):
+    await create_billable_case(worker, client_ref=client_ref)
+
+    assert [row["Aktenzeichen"] for row in await export_rows(manager_client)] == [
+        f'="{client_ref}"'
+    ]
+
+
+@pytest.mark.parametrize("client_ref", ["JA-2026-0412", "Maier", '1"&A1&"'])
+async def test_other_reference_is_exported_unchanged(manager_client, worker, client_ref):
+    await create_billable_case(worker, client_ref=client_ref)
+
+    assert [row["Aktenzeichen"] for row in await export_rows(manager_client)] == [client_ref]

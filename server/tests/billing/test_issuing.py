@@ -1,3 +1,5 @@
+import datetime as dt
+
 import psycopg
 import pytest
 import time_machine
@@ -25,7 +27,7 @@ from tests.billing.helpers import (
     update_by_id,
 )
 from tests.concurrency import TIMEOUT_SECONDS
-from tests.factories import build_entry_body, insert_row, update_row
+from tests.factories import build_entry_body, create_entry, insert_row, update_row
 from tests.statements import record_statements
 
 
@@ -216,3 +218,43 @@ async def test_case_members_are_notified_of_the_locks(
         "billing": set(),
         f"cases/{case.id}": {case_lead.id, worker.id, other_worker.id},
     }
+
+
+async def test_draft_disappears_with_its_line(manager_client, entries, draft):
+    for entry in entries:
+        await update_row(entry, deleted=True)
+
+    assert (await list_invoices(manager_client))["items"] == []
+    assert (await manager_client.get(f"/invoices/{draft['id']}")).status_code == 403
+
+
+async def test_draft_disappears_when_its_rate_changes(manager_client, period, draft):
+    await update_row(period, rate_cents=6300)
+
+    assert (await list_invoices(manager_client))["items"] == []
+
+
+async def test_draft_survives_an_entry_in_another_month(manager_client, case, worker, draft):
+    await create_entry(case, worker, date=dt.date(2026, 11, 1))
+
+    assert (await list_invoices(manager_client))["items"] == [draft]
+
+
+async def test_confirmed_total_is_invoiced(manager_client, entries):
+    await review_all_lines(manager_client)
+
+    response = await manager_client.post(f"/billing/{MONTH}/invoices", json={"amountCents": 84313})
+
+    assert [invoice["amountCents"] for invoice in response.json()["items"]] == [84313]
+
+
+async def test_total_that_changed_after_the_confirmation_is_refused(
+    manager_client, worker, entries
+):
+    await create_billable_case(worker)
+    await review_all_lines(manager_client)
+
+    response = await manager_client.post(f"/billing/{MONTH}/invoices", json={"amountCents": 84313})
+
+    assert get_refusal(response) == (422, "stale_amount")
+    assert (await list_invoices(manager_client))["items"] == []

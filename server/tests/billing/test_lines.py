@@ -200,3 +200,14 @@ async def test_changed_text_keeps_the_review(manager_client, entries):
     await update_row(entries[0], text="Corrected", version=2)
 
     assert [line["reviewed"] for line in await get_lines(manager_client)] == [True]
+
+
+async def test_other_hours_of_the_same_length_do_not_restore_the_review(
+    manager_client, case, worker, entries
+):
+    await review_all_lines(manager_client)
+
+    await update_row(entries[0], deleted=True)
+    await add_minutes(case, worker, entries[0].duration_minutes)
+
+    assert [line["reviewed"] for line in await get_lines(manager_client)] == [False]

@@ -110,3 +110,12 @@ async def test_cancellation_requires_voided_payments(manager_client, invoice):
 
     assert get_refusal(refused_response) == (422, "invoice_has_payments")
     assert get_balance(accepted_response) == ("cancelled", 0)
+
+
+async def test_payment_dated_after_the_organisations_today_is_refused(manager_client, invoice):
+    with time_machine.travel("2026-11-02T23:30Z"):
+        today_response = await post_payment(manager_client, invoice, 100, date="2026-11-03")
+        tomorrow_response = await post_payment(manager_client, invoice, 100, date="2026-11-04")
+
+    assert today_response.status_code == 200
+    assert get_refusal(tomorrow_response) == (422, "payment_date_in_future")

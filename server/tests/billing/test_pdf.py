@@ -3,6 +3,7 @@ import time_machine
 
 from fallnah.models.organisations import Organisation, WelfareOffice
 from tests.billing.helpers import (
+    add_minutes,
     create_cancellation,
     extract_text,
     read_pdf,
@@ -22,9 +23,9 @@ async def test_invoice_has_the_mandatory_fields(manager_client, settings, entrie
         *("Jugendhilfe Lindenhof", "Lindenstraße 12", "44137 Dortmund"),
         *("Jugendamt Nord", "Ostwall 64", "44135 Dortmund"),
         *("314/5700/1234", "DE89 3704 0044 0532 0130 00"),
-        "Rechnungsnummer Rechnungsdatum Leistungsmonat Aktenzeichen",
+        "Rechnungsnummer Rechnungsdatum Leistungsmonat",
         *("2026-0001", "02.11.2026", "02.12.2026", "Oktober 2026"),
-        *("JA-2026-0412", "Sozialpädagogische Familienhilfe"),
+        *("Aktenzeichen: JA-2026-0412", "Sozialpädagogische Familienhilfe"),
         *("7,25 Std. 62,50 € 453,13 €", "6,00 Std. 65,00 € 390,00 €", "843,13 €"),
         "Umsatzsteuerfrei nach § 4 Nr. 25 UStG",
     ]
@@ -82,3 +83,29 @@ async def test_only_managers_download_the_pdf(manager_client, worker_client, set
 
     assert (await manager_client.get(url)).content == read_pdf(settings, invoice)
     assert (await worker_client.get(url)).status_code == 403
+
+
+async def test_long_client_reference_is_not_broken(manager_client, settings, case, entries):
+    await update_row(case, client_ref="51.3-WJH-2026/004127-SPFH-0041270000123456789")
+
+    invoice = await review_and_create_invoice(manager_client)
+
+    assert case.client_ref in extract_text(read_pdf(settings, invoice))
+
+
+async def test_invoice_of_a_late_entry_names_the_earlier_one(
+    manager_client, settings, case, worker, invoice
+):
+    await add_minutes(case, worker, 60)
+
+    pdf_text = extract_text(read_pdf(settings, await review_and_create_invoice(manager_client)))
+
+    assert f"Nachberechnung zu Rechnung {invoice['number']}" in pdf_text
+
+
+async def test_replacement_does_not_name_the_cancelled_invoice(manager_client, settings, invoice):
+    await create_cancellation(manager_client, invoice)
+
+    pdf_text = extract_text(read_pdf(settings, await review_and_create_invoice(manager_client)))
+
+    assert "Nachberechnung" not in pdf_text

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from fallnah.dates import get_current_instant
+from fallnah.pagination import PAGE_SIZE
 from tests.cases.bodies import build_case_body
 from tests.factories import (
     build_entry_body,
@@ -121,3 +122,13 @@ async def test_archive_pages_hold_each_case_once(manager_client, worker, search)
 
     assert [item["id"] for item in first_page["items"] + last_page["items"]] == sorted(case_ids)
     assert last_page["nextCursor"] is None
+
+
+async def test_archive_pages_past_a_name_of_maximum_length(manager_client, case_lead):
+    for _ in range(PAGE_SIZE + 1):
+        await create_case(case_lead, name="😊" * 120, status="archived")
+    cursor = (await manager_client.post("/archive/search", json={})).json()["nextCursor"]
+
+    response = await manager_client.post("/archive/search", json={"cursor": cursor})
+
+    assert len(response.json()["items"]) == 1

@@ -3,6 +3,7 @@ import type { Schemas } from '@/domain/types';
 
 import type { ApiClient } from '../client';
 
+export type ConfirmedTotal = { amountCents: number; month: string };
 export type InvoiceFilter = { month?: string; openOnly?: boolean };
 
 export async function fetchBillingLines(api: ApiClient, month: string): Promise<BillingLine[]> {
@@ -30,8 +31,9 @@ export async function putReview(
   return data;
 }
 
-export async function createInvoices(api: ApiClient, month: string): Promise<Invoice[]> {
-  const { data } = await api.post<Schemas['InvoiceList']>(`/billing/${month}/invoices`);
+export async function createInvoices(api: ApiClient, { amountCents, month }: ConfirmedTotal): Promise<Invoice[]> {
+  const request: Schemas['InvoiceCreationRequest'] = { amountCents };
+  const { data } = await api.post<Schemas['InvoiceList']>(`/billing/${month}/invoices`, request);
   return data.items;
 }
 

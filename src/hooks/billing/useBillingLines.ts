@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 
 import { queryKeys } from '@/data/queryKeys';
 import {
+  type ConfirmedTotal,
   createInvoices,
   fetchBillingEntries,
   fetchBillingLines,
@@ -89,11 +90,11 @@ export function useReloadLines(): UseMutationResult<BillingLine[], Error, string
   });
 }
 
-/** Takes a month and resolves to its new invoices and remaining drafts. */
-export function useCreateInvoices(): UseMutationResult<Invoice[], Error, string> {
+/** Resolves to the month's new invoices and remaining drafts. */
+export function useCreateInvoices(): UseMutationResult<Invoice[], Error, ConfirmedTotal> {
   const { api, queryClient } = useUserSession();
   return useMutation({
-    mutationFn: (month) => createInvoices(api, month),
+    mutationFn: (total) => createInvoices(api, total),
     // Issuing also locks entries, so case queries and the snapshot are stale too.
     onSettled: () => void queryClient.invalidateQueries(),
     scope: MUTATION_SCOPE,

@@ -13,6 +13,7 @@ export const organisation: typeof en.organisation = {
   errors: {
     invalid_iban: 'Diese IBAN ist ungültig. Bitte prüfe sie auf Tippfehler.',
     office_email_invalid: 'Gib eine E-Mail-Adresse wie name@example.org ein.',
+    office_name_taken: 'Ein Jugendamt mit diesem Namen gibt es schon.',
     payment_term_invalid: 'Gib eine Anzahl Tage von 0 bis 365 ein.',
     position_invalid: 'Nutze deine aktuelle Position oder gib Koordinaten wie 51.5256, 7.4592 ein.',
     radius_invalid: 'Gib eine ganze Zahl von 10 bis 5000 ein, nur Ziffern.',

@@ -11,6 +11,7 @@ export const organisation = {
   errors: {
     invalid_iban: 'This IBAN is not valid. Please check it for typos.',
     office_email_invalid: 'Enter one email address, such as name@example.org.',
+    office_name_taken: 'A welfare office with this name already exists.',
     payment_term_invalid: 'Enter a number of days from 0 to 365.',
     position_invalid: 'Use your current location or enter coordinates such as 51.5256, 7.4592.',
     radius_invalid: 'Enter a whole number from 10 to 5000, digits only.',

@@ -40,6 +40,11 @@ def build_schedule_filter(timezone: str) -> ColumnElement[bool]:
     return or_(in_window, build_open_documentation_filter())
 
 
+def build_case_schedule_filter(timezone: str) -> ColumnElement[bool]:
+    """Match the schedule and every later appointment."""
+    return or_(build_schedule_filter(timezone), Appointment.start > get_current_instant())
+
+
 async def load_appointments(
     session: AsyncSession, caller: Caller, *conditions: ColumnElement[bool]
 ) -> list[AppointmentResponse]:

@@ -10,7 +10,7 @@ from fallnah.access.authorization import (
     lock_case_status,
     require_active_case,
 )
-from fallnah.appointments.queries import build_schedule_filter, load_appointments
+from fallnah.appointments.queries import build_case_schedule_filter, load_appointments
 from fallnah.appointments.schemas import AppointmentList, AppointmentRequest, AppointmentResponse
 from fallnah.errors import NoAccessError, RuleViolationError
 from fallnah.models.accounts import User
@@ -88,6 +88,6 @@ async def list_case_appointments(session: AsyncSession, case: AuthorizedCase) ->
         session,
         case.caller,
         Appointment.case_id == case.id,
-        build_schedule_filter(case.caller.timezone),
+        build_case_schedule_filter(case.caller.timezone),
     )
     return AppointmentList(items=appointments)

@@ -5,6 +5,7 @@ Each row is a position. Only the first row of an invoice has its totals, so colu
 
 import csv
 import io
+import re
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -29,6 +30,9 @@ STATUS_NAMES = {
     "cancelled": "Storniert",
 }
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+MONTH_PATTERN = r"(jan|feb|mär|mrz|apr|mai|jun|jul|aug|sep|okt|nov|dez)[a-z]*+"
+# Text that Excel converts, such as `004127`, `12E3`, `51.3`, `4/2026` or `MAI-26`.
+NUMBER_OR_DATE = re.compile(rf"(?=.*\d)([\de .,:/%€()+-]|{MONTH_PATTERN})+", re.IGNORECASE)
 
 
 async def export_month(session: AsyncSession, caller: Caller, month: str) -> bytes:
@@ -67,10 +71,10 @@ def format_document(invoice: InvoiceResponse) -> list[str]:
 
 def format_position(case: BilledCase, position: PositionResponse) -> list[str]:
     return [
-        escape_formula(case.case_name),
-        escape_formula(case.client_ref),
+        escape_text(case.case_name),
+        escape_text(case.client_ref),
         HELP_TYPE_NAMES[case.help_type],
-        escape_formula(case.welfare_office),
+        escape_text(case.welfare_office),
         format_date(position.start_date),
         format_date(position.end_date),
         format_decimal(position.minutes * 100 // 60),
@@ -88,5 +92,8 @@ def format_decimal(hundredths: int) -> str:
     return format_hundredths(hundredths).replace(".", "")
 
 
-def escape_formula(text: str) -> str:
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+def escape_text(text: str) -> str:
+    """Return a cell that Excel reads as text. CSV quotes alone do not prevent its conversions."""
+    if text.startswith(FORMULA_PREFIXES):
+        return f"'{text}"
+    return f'="{text}"' if NUMBER_OR_DATE.fullmatch(text) else text

@@ -14,27 +14,33 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.access.caller import Caller
 from fallnah.access.log import log_access
 from fallnah.access.policy import build_case_filter
-from fallnah.billing.lines import IS_UNBILLED, build_month_filter, load_lines
+from fallnah.billing.lines import IS_UNBILLED, BillingLine, build_month_filter, load_lines
 from fallnah.billing.numbering import allocate_numbers, lock_billing
 from fallnah.billing.pdf import render_invoice
 from fallnah.billing.queries import load_invoices
 from fallnah.billing.rules import derive_payment_status, find_missing_details
-from fallnah.billing.schemas import BilledCase, BillingLineResponse, InvoiceList
+from fallnah.billing.schemas import BilledCase, InvoiceList
 from fallnah.changes import publish_case_changes, publish_change
 from fallnah.database import build_id_filter
 from fallnah.dates import get_current_date, get_current_instant
+from fallnah.errors import RuleViolationError
 from fallnah.media import store_file
 from fallnah.models.billing import BillingReview, Invoice, InvoicePosition
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry
-from fallnah.models.organisations import Organisation, WelfareOffice
+from fallnah.models.organisations import Organisation
 
-LinesByInvoice = dict[Invoice, BillingLineResponse]
+LinesByInvoice = dict[Invoice, BillingLine]
+NumbersByCase = dict[UUID, list[str]]
 EntryDatesByCase = dict[UUID, dict[UUID, dt.date]]
 
 
 async def create_invoices(
-    session: AsyncSession, caller: Caller, month: str, media_directory: Path
+    session: AsyncSession,
+    caller: Caller,
+    month: str,
+    media_directory: Path,
+    expected_cents: int | None = None,
 ) -> InvoiceList:
     """Return the invoices that this call issued and the month's remaining drafts."""
     await lock_billing(session, caller.org_id)
@@ -50,11 +56,15 @@ async def create_invoices(
     reviewed_lines = [line for line in lines if line.reviewed]
     if not reviewed_lines:
         return InvoiceList(items=[])
+    reviewed_cents = sum(line.amount_cents for line in reviewed_lines)
+    if expected_cents not in (None, reviewed_cents):
+        message = f"amountCents must be {reviewed_cents}, got {expected_cents}"
+        raise RuleViolationError("stale_amount", message)
 
     organisation = await session.get_one(Organisation, caller.org_id)
-    drafts = await build_drafts(session, organisation, reviewed_lines, draft_ids_by_case)
+    drafts = build_drafts(organisation, reviewed_lines, draft_ids_by_case)
     complete_drafts = {draft: line for draft, line in drafts.items() if is_complete(draft)}
-    await issue_drafts(session, organisation, complete_drafts, media_directory)
+    await issue_drafts(session, organisation, month, complete_drafts, media_directory)
     await insert_invoices(session, drafts)
     await assign_entries(session, complete_drafts, entry_dates)
 
@@ -103,18 +113,11 @@ async def lock_reviewed_entries(
     return entry_dates
 
 
-async def build_drafts(
-    session: AsyncSession,
+def build_drafts(
     organisation: Organisation,
-    lines: list[BillingLineResponse],
+    lines: list[BillingLine],
     draft_ids_by_case: dict[UUID, UUID],
 ) -> LinesByInvoice:
-    offices = await session.execute(
-        select(WelfareOffice.id, WelfareOffice.address).where(
-            WelfareOffice.org_id == organisation.id
-        )
-    )
-    office_addresses = {office.id: office.address for office in offices}
     created_at = get_current_instant()
     return {
         Invoice(
@@ -124,7 +127,7 @@ async def build_drafts(
             amount_cents=line.amount_cents,
             status="draft",
             created_at=created_at,
-            welfare_office_address=office_addresses[line.welfare_office_id] or "",
+            welfare_office_address=line.office_address or "",
             provider_name=organisation.name,
             provider_address=organisation.address or "",
             tax_number=organisation.tax_number or "",
@@ -142,7 +145,11 @@ def is_complete(draft: Invoice) -> bool:
 
 
 async def issue_drafts(
-    session: AsyncSession, organisation: Organisation, drafts: LinesByInvoice, media_directory: Path
+    session: AsyncSession,
+    organisation: Organisation,
+    month: str,
+    drafts: LinesByInvoice,
+    media_directory: Path,
 ) -> None:
     issue_date = get_current_date(organisation.timezone)
     numbers = await allocate_numbers(session, organisation.id, issue_date.year, len(drafts))
@@ -151,14 +158,33 @@ async def issue_drafts(
         invoice.status = derive_payment_status(invoice.amount_cents, paid_cents=0)
         invoice.issue_date = issue_date
         invoice.due_date = issue_date + dt.timedelta(days=organisation.payment_term_days)
-    file_keys = await run_in_threadpool(store_pdfs, drafts, media_directory)
+    earlier_numbers = await load_issued_numbers(session, organisation.id, month)
+    file_keys = await run_in_threadpool(store_pdfs, drafts, earlier_numbers, media_directory)
     for invoice, file_key in zip(drafts, file_keys, strict=True):
         invoice.pdf_file_key = file_key
 
 
-def store_pdfs(invoices: LinesByInvoice, media_directory: Path) -> list[UUID]:
+async def load_issued_numbers(session: AsyncSession, org_id: UUID, month: str) -> NumbersByCase:
+    rows = await session.execute(
+        select(Invoice.case_id, Invoice.number)
+        .filter_by(org_id=org_id, month=month)
+        .where(Invoice.status.not_in(["draft", "cancelled"]))
+        .order_by(Invoice.created_at)
+    )
+    numbers: NumbersByCase = defaultdict(list)
+    for row in rows:
+        numbers[row.case_id].append(row.number)
+    return numbers
+
+
+def store_pdfs(
+    invoices: LinesByInvoice, earlier_numbers: NumbersByCase, media_directory: Path
+) -> list[UUID]:
     """Return the file keys. Other threads flush each file while this one renders the next."""
-    pdfs = (render_invoice(invoice, line.positions) for invoice, line in invoices.items())
+    pdfs = (
+        render_invoice(invoice, line.positions, earlier_numbers[invoice.case_id])
+        for invoice, line in invoices.items()
+    )
     with ThreadPoolExecutor() as executor:
         return list(executor.map(partial(store_file, media_directory), pdfs))
 

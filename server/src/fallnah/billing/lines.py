@@ -37,10 +37,23 @@ IS_IN_PERIOD = and_(
     ApprovalPeriod.case_id == Entry.case_id,
     Entry.date.between(ApprovalPeriod.start_date, ApprovalPeriod.end_date),
 )
+ENTRY_HASH = func.uuid_hash_extended(
+    Entry.id, func.hashint4extended(ApprovalPeriod.rate_cents, Entry.duration_minutes)
+)
+# Identifies a set of entries with their durations and rates, independent of their order.
+FINGERPRINT = func.sum(ENTRY_HASH)
+
+
+class BillingLine(BillingLineResponse):
+    """Adds the values that only the server needs."""
+
+    fingerprint: str
+    office_address: str | None
 
 
 @dataclass
 class UnbilledHours:
+    hash_sum: int = 0
     positions: list[PositionResponse] = field(default_factory=list)
     over_grant_minutes: int = 0
     unsigned_minutes: int = 0
@@ -49,10 +62,6 @@ class UnbilledHours:
 
 def build_month_filter(month: str) -> ColumnElement[bool]:
     return and_(Entry.date.between(*get_month_bounds(month)), ~Entry.deleted)
-
-
-def build_review_fingerprint(positions: list[PositionResponse]) -> str:
-    return "+".join(f"{position.minutes}x{position.rate_cents}" for position in positions)
 
 
 async def get_billing_month(
@@ -77,7 +86,7 @@ async def load_lines(
     month: str,
     *case_conditions: ColumnElement[bool],
     is_unbilled: ColumnElement[bool] = IS_UNBILLED,
-) -> list[BillingLineResponse]:
+) -> list[BillingLine]:
     """Return a line per case with unbilled hours or undocumented appointments. Writes no log."""
     case_filter = and_(build_case_filter(caller), *case_conditions)
     hours_by_case = await load_unbilled_hours(session, month, case_filter, is_unbilled)
@@ -95,7 +104,7 @@ async def load_lines(
             Organisation.address,
             Organisation.tax_number,
             Organisation.iban,
-            BillingReview.fingerprint,
+            BillingReview.fingerprint.label("reviewed_fingerprint"),
         )
         .join_from(Case, WelfareOffice)
         .join(Organisation, Organisation.id == Case.org_id)
@@ -108,13 +117,14 @@ async def load_lines(
     lines = []
     for row in convert_to_dicts(rows):
         hours = hours_by_case.get(row["case_id"], UnbilledHours())
-        line = BillingLineResponse(
+        line = BillingLine(
             **row,
             **vars(hours),
             month=month,
             minutes=sum(position.minutes for position in hours.positions),
             amount_cents=sum(position.amount_cents for position in hours.positions),
-            reviewed=row["fingerprint"] == build_review_fingerprint(hours.positions),
+            fingerprint=str(hours.hash_sum),
+            reviewed=row["reviewed_fingerprint"] == str(hours.hash_sum),
             undocumented_appointment_count=undocumented_counts.get(row["case_id"], 0),
             missing_details=rules.find_missing_details(
                 row["address"], row["tax_number"], row["iban"], row["office_address"]
@@ -143,6 +153,7 @@ async def load_unbilled_hours(
             used_minutes.label("used_minutes"),
             unbilled_minutes.label("unbilled_minutes"),
             func.coalesce(unsigned_minutes, 0).label("unsigned_minutes"),
+            FINGERPRINT.filter(is_unbilled).label("hash_sum"),
         )
         .join_from(Entry, Case)
         .outerjoin(ApprovalPeriod, IS_IN_PERIOD)
@@ -166,6 +177,7 @@ async def load_unbilled_hours(
             amount_cents=rules.calculate_amount_cents(row.rate_cents, row.unbilled_minutes),
         )
         hours.positions.append(position)
+        hours.hash_sum += int(row.hash_sum)
         hours.unsigned_minutes += row.unsigned_minutes
         hours.over_grant_minutes += rules.calculate_over_grant_minutes(
             row.granted_minutes_per_month, row.used_minutes, row.unbilled_minutes

@@ -29,13 +29,19 @@ def get_document_name(invoice: Invoice) -> str:
     return "Stornorechnung" if invoice.cancels_invoice_id else "Rechnung"
 
 
-def render_invoice(invoice: Invoice, positions: Sequence[PositionResponse]) -> bytes:
+def render_invoice(
+    invoice: Invoice, positions: Sequence[PositionResponse], earlier_numbers: Sequence[str]
+) -> bytes:
+    """earlier_numbers are those of the uncancelled invoices for the same case and month."""
     assert invoice.due_date is not None
+    introduction = f"Für unsere Leistungen im {format_month_name(invoice.month)} berechnen wir:"
+    if earlier_numbers:
+        introduction = f"Nachberechnung zu Rechnung {', '.join(earlier_numbers)}\n{introduction}"
     iban = " ".join(textwrap.wrap(invoice.iban.replace(" ", ""), 4))
     return render_letter(
         invoice,
         positions,
-        introduction=f"Für unsere Leistungen im {format_month_name(invoice.month)} berechnen wir:",
+        introduction=introduction,
         closing=(
             f"Bitte überweisen Sie {format_money(invoice.amount_cents)} "
             f"bis zum {format_date(invoice.due_date)} auf dieses Konto:\n\n"
@@ -69,6 +75,7 @@ def render_letter(
     flowables = [
         build_letterhead(invoice),
         build_paragraph(title, styles.TITLE),
+        build_paragraph(f"Aktenzeichen: {invoice.client_ref}", styles.BOLD),
         Spacer(0, 4 * mm),
         build_paragraph(introduction),
         Spacer(0, 5 * mm),
@@ -84,12 +91,10 @@ def render_letter(
 
 def build_letterhead(invoice: Invoice) -> Flowable:
     assert invoice.issue_date is not None
-    # The reference is last because it is the only value that can take several lines.
     details = {
         "Rechnungsnummer": str(invoice.number),
         "Rechnungsdatum": format_date(invoice.issue_date),
         "Leistungsmonat": format_month_name(invoice.month),
-        "Aktenzeichen": invoice.client_ref,
     }
     provider = [
         build_paragraph(invoice.provider_name, styles.HEADING),

@@ -7,12 +7,13 @@ from uuid import UUID
 
 import sqlalchemy
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Text, and_, cast, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase, authorize_case
 from fallnah.access.caller import Caller
 from fallnah.access.log import log_access
+from fallnah.billing.lines import FINGERPRINT, IS_IN_PERIOD, IS_UNBILLED
 from fallnah.billing.rules import find_missing_details
 from fallnah.billing.schemas import (
     InvoiceDetailResponse,
@@ -25,7 +26,9 @@ from fallnah.database import build_id_filter
 from fallnah.dates import get_current_date
 from fallnah.errors import NoAccessError
 from fallnah.models.access_log import AccessAction
-from fallnah.models.billing import Invoice, InvoiceEmail, InvoicePosition, Payment
+from fallnah.models.billing import BillingReview, Invoice, InvoiceEmail, InvoicePosition, Payment
+from fallnah.models.cases import ApprovalPeriod
+from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
 from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from fallnah.rows import convert_to_dicts
@@ -39,6 +42,29 @@ RESPONSE_COLUMNS = [
 ]
 SORT_COLUMNS = (Invoice.created_at, func.coalesce(Invoice.number, ""), Invoice.id)
 SORT_KEY = TypeAdapter(tuple[Instant, Annotated[str, constrain_text(20, min_length=0)], UUID])
+CURRENT_FINGERPRINT = (
+    select(cast(FINGERPRINT, Text))
+    .join_from(Entry, ApprovalPeriod, IS_IN_PERIOD)
+    .where(
+        Entry.case_id == Invoice.case_id,
+        func.to_char(Entry.date, "YYYY-MM") == Invoice.month,
+        ~Entry.deleted,
+        IS_UNBILLED,
+    )
+    .scalar_subquery()
+)
+# Drafts whose line has changed. Their rows stay until the next review or issue deletes them.
+STALE_DRAFT_IDS = (
+    select(Invoice.id)
+    .join(
+        BillingReview,
+        and_(BillingReview.case_id == Invoice.case_id, BillingReview.month == Invoice.month),
+    )
+    .where(
+        Invoice.status == "draft", BillingReview.fingerprint.is_distinct_from(CURRENT_FINGERPRINT)
+    )
+    .correlate(None)
+)
 
 
 async def authorize_invoice(
@@ -76,6 +102,7 @@ async def load_invoices(
     limit: int | None = None,
 ) -> list[InvoiceResponse]:
     """Return the matching invoices of caller's organisation, newest first. Writes no access log."""
+    in_organisation = Invoice.org_id == caller.org_id
     rows = await session.execute(
         select(
             *RESPONSE_COLUMNS,
@@ -91,7 +118,9 @@ async def load_invoices(
         .join_from(Invoice, Organisation)
         .join(WelfareOffice, WelfareOffice.id == Invoice.welfare_office_id)
         .outerjoin(InvoiceEmail, InvoiceEmail.invoice_id == Invoice.id)
-        .where(Invoice.org_id == caller.org_id, *conditions)
+        .where(
+            in_organisation, Invoice.id.not_in(STALE_DRAFT_IDS.where(in_organisation)), *conditions
+        )
         .order_by(*(column.desc() for column in SORT_COLUMNS))
         .limit(limit)
     )
@@ -161,7 +190,9 @@ async def get_invoice_detail(
 ) -> InvoiceDetailResponse:
     # The lock keeps the status consistent with the payments across the following queries.
     invoice = await lock_invoice(session, case, invoice_id)
-    (summary,) = await load_invoices(session, case.caller, Invoice.id == invoice_id)
+    summaries = await load_invoices(session, case.caller, Invoice.id == invoice_id)
+    if not summaries:
+        raise NoAccessError(f"invoiceId {invoice_id} is a draft whose line has changed")
     positions_by_invoice = await load_positions(session, [invoice_id])
     payments = await session.scalars(
         select(Payment)
@@ -175,7 +206,7 @@ async def get_invoice_detail(
     )
     email = await session.scalar(select(InvoiceEmail).where(InvoiceEmail.invoice_id == invoice_id))
     return InvoiceDetailResponse(
-        **summary.model_dump(),
+        **summaries[0].model_dump(),
         positions=positions_by_invoice[invoice_id],
         payments=payments.all(),
         related_invoice=related_invoices.one_or_none(),

@@ -12,6 +12,7 @@ from fallnah.billing.schemas import (
     BillingLineResponse,
     BillingMonthResponse,
     CancellationRequest,
+    InvoiceCreationRequest,
     InvoiceDetailResponse,
     InvoiceList,
     InvoicePage,
@@ -54,9 +55,16 @@ async def review_billing_line(
 
 @router.post("/billing/{month}/invoices")
 async def create_invoices(
-    month: Month, session: DatabaseSession, caller: CurrentManager, settings: CurrentSettings
+    month: Month,
+    session: DatabaseSession,
+    caller: CurrentManager,
+    settings: CurrentSettings,
+    body: InvoiceCreationRequest | None = None,
 ) -> InvoiceList:
-    return await issuing.create_invoices(session, caller, month, settings.media_directory)
+    expected_cents = body.amount_cents if body else None
+    return await issuing.create_invoices(
+        session, caller, month, settings.media_directory, expected_cents
+    )
 
 
 @router.get(

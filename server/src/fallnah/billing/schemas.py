@@ -72,6 +72,15 @@ class ReviewRequest(ApiModel):
     amount_cents: int = Field(ge=0, le=MAX_AMOUNT_CENTS, description="The amount on the screen.")
 
 
+class InvoiceCreationRequest(ApiModel):
+    amount_cents: int | None = Field(
+        default=None,
+        ge=0,
+        le=MAX_AMOUNT_CENTS,
+        description="The reviewed total that was confirmed.",
+    )
+
+
 class InvoiceResponse(BilledCase):
     id: UUID
     kind: Literal["invoice", "cancellation"]

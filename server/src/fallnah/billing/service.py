@@ -5,12 +5,12 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
-from fallnah.billing.lines import build_review_fingerprint, load_lines
+from fallnah.billing.lines import load_lines
 from fallnah.billing.numbering import allocate_numbers, lock_billing
 from fallnah.billing.pdf import render_cancellation
 from fallnah.billing.queries import load_positions, lock_invoice
@@ -54,8 +54,7 @@ async def review_line(
 
     await reset_review(session, case.id, month)
     if request.reviewed:
-        fingerprint = build_review_fingerprint(line.positions)
-        session.add(BillingReview(case_id=case.id, month=month, fingerprint=fingerprint))
+        session.add(BillingReview(case_id=case.id, month=month, fingerprint=line.fingerprint))
     await publish_change(session, case.caller.org_id, "billing")
     return line.model_copy(update={"reviewed": request.reviewed})
 
@@ -76,6 +75,10 @@ def require_issued_invoice(invoice: Invoice) -> None:
 async def record_payment(
     session: AsyncSession, case: AuthorizedCase, invoice_id: UUID, request: PaymentRequest
 ) -> None:
+    today = get_current_date(case.caller.timezone)
+    if request.date > today:
+        message = f"date must not be after {today}, got {request.date}"
+        raise RuleViolationError("payment_date_in_future", message)
     invoice = await lock_invoice(session, case, invoice_id)
     inserted_id = await session.scalar(
         insert(Payment)
@@ -138,6 +141,13 @@ async def cancel_invoice(
     invoice.status = "cancelled"
     invoice.cancellation_reason = reason
     await issue_cancellation(session, invoice, case.caller.timezone, media_directory)
+    # Signing a service record locks entries in the same order, which prevents a deadlock.
+    await session.execute(
+        select(Entry.id)
+        .filter_by(invoice_id=invoice_id)
+        .order_by(Entry.id)
+        .with_for_update(key_share=True)
+    )
     await session.execute(update(Entry).filter_by(invoice_id=invoice_id).values(invoice_id=None))
     await session.execute(delete(InvoiceEmail).filter_by(invoice_id=invoice_id, status="queued"))
     await reset_review(session, case.id, invoice.month)

@@ -57,7 +57,8 @@ class GoalStateRequest(ApiModel):
 
 class ArchiveSearchRequest(ApiModel):
     search: Annotated[str, constrain_text(120, min_length=0)] = ""
-    cursor: str | None = Field(default=None, max_length=200)
+    # Holds a Name, whose 120 characters take up to 6 bytes each in JSON, and an id, in base64.
+    cursor: str | None = Field(default=None, max_length=1024)
 
 
 class ApprovalPeriodResponse(ApiModel):

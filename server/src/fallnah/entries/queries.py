@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
 from fallnah.access.caller import Caller, CallerPlaceholder
+from fallnah.access.log import log_access
 from fallnah.access.policy import build_case_filter, build_entry_filter, build_revision_filter
 from fallnah.entries.schemas import (
     EntryHistoryResponse,
@@ -64,14 +65,14 @@ async def get_entry_history(
     )
     if not entries:
         raise NoAccessError(f"no access to entryId {entry_id}")
-    revisions = await session.scalars(
+    rows = await session.scalars(
         select(EntryRevision)
         .join(Entry, Entry.id == EntryRevision.entry_id)
         .join(Case, Case.id == Entry.case_id)
         .where(Entry.id == entry_id, build_revision_filter(case.caller))
         .order_by(EntryRevision.version.desc())
     )
-    return EntryHistoryResponse(
-        current=entries[0],
-        revisions=[EntryRevisionResponse.model_validate(revision) for revision in revisions],
-    )
+    revisions = [EntryRevisionResponse.model_validate(row) for row in rows]
+    if former_case_ids := {revision.case_id for revision in revisions} - {case.id}:
+        await log_access(session, case.caller, former_case_ids, "view")
+    return EntryHistoryResponse(current=entries[0], revisions=revisions)

@@ -16,7 +16,7 @@ Cents = Annotated[int, mapped_column(BigInteger)]
 
 
 class BillingReview(Base):
-    """A line counts as reviewed while its positions still have this fingerprint."""
+    """A line counts as reviewed while its billable entries still have this fingerprint."""
 
     __tablename__ = "billing_reviews"
 

@@ -49,9 +49,20 @@ async def list_welfare_offices(session: AsyncSession, caller: Caller) -> Welfare
     return WelfareOfficeList(items=[WelfareOfficeResponse.model_validate(row) for row in offices])
 
 
+async def require_unused_office_name(session: AsyncSession, caller: Caller, name: str) -> None:
+    # The lock makes a concurrent request with the same name wait for this one's commit.
+    await session.execute(
+        select(Organisation.id).filter_by(id=caller.org_id).with_for_update(key_share=True)
+    )
+    used_names = await session.scalars(select(WelfareOffice.name).filter_by(org_id=caller.org_id))
+    if name.casefold() in map(str.casefold, used_names):
+        raise RuleViolationError("office_name_taken", "name is used by another welfare office")
+
+
 async def create_welfare_office(
     session: AsyncSession, caller: Caller, request: WelfareOfficeRequest
 ) -> WelfareOfficeResponse:
+    await require_unused_office_name(session, caller, request.name)
     office = WelfareOffice(org_id=caller.org_id, **request.model_dump())
     session.add(office)
     await session.flush()
@@ -65,6 +76,8 @@ async def update_welfare_office(
     office = await session.get(WelfareOffice, office_id)
     if office is None or office.org_id != caller.org_id:
         raise NoAccessError(f"no access to welfareOfficeId {office_id}")
+    if request.name.casefold() != office.name.casefold():
+        await require_unused_office_name(session, caller, request.name)
     office.name, office.address, office.email = request.name, request.address, request.email
     await publish_organisation_change(session, caller)
     return WelfareOfficeResponse.model_validate(office)
