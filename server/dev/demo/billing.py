@@ -10,10 +10,9 @@ from dev.demo.provider import ORGANISATION_ID, PETRA, TIMEZONE, get_history_star
 from dev.demo.rows import build_demo_id
 from fallnah.access.authorization import authorize_case
 from fallnah.billing.issuing import create_invoices
-from fallnah.billing.lines import load_lines
+from fallnah.billing.lines import BillingLine, load_lines
 from fallnah.billing.queries import authorize_invoice
 from fallnah.billing.schemas import (
-    BillingLineResponse,
     InvoiceResponse,
     PaymentRequest,
     ReviewRequest,
@@ -49,7 +48,7 @@ async def seed_billing(session: AsyncSession, settings: Settings) -> None:
     await review_lines(session, lines)
 
 
-async def review_lines(session: AsyncSession, lines: list[BillingLineResponse]) -> None:
+async def review_lines(session: AsyncSession, lines: list[BillingLine]) -> None:
     for line in lines:
         if line.positions:
             case = await authorize_case(

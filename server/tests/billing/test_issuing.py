@@ -4,7 +4,7 @@ import psycopg
 import pytest
 import time_machine
 
-from fallnah.billing import queries
+from fallnah import pagination
 from fallnah.changes import CHANGE_CHANNEL, Change
 from fallnah.models.organisations import Organisation, WelfareOffice
 from tests.billing.helpers import (
@@ -169,7 +169,7 @@ async def test_later_edits_do_not_change_an_issued_invoice(
 async def test_list_is_paged_newest_first_with_the_total_of_all_pages(
     manager_client, worker, monkeypatch
 ):
-    monkeypatch.setattr(queries, "PAGE_SIZE", 2)
+    monkeypatch.setattr(pagination, "PAGE_SIZE", 2)
     for _ in range(3):
         await create_billable_case(worker)
     await review_all_lines(manager_client)

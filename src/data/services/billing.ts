@@ -31,7 +31,10 @@ export async function putReview(
   return data;
 }
 
-export async function createInvoices(api: ApiClient, { amountCents, month }: ConfirmedTotal): Promise<Invoice[]> {
+export async function createInvoices(
+  api: ApiClient,
+  { amountCents, month }: ConfirmedTotal,
+): Promise<Invoice[]> {
   const request: Schemas['InvoiceCreationRequest'] = { amountCents };
   const { data } = await api.post<Schemas['InvoiceList']>(`/billing/${month}/invoices`, request);
   return data.items;

@@ -47,7 +47,10 @@ export function CreateInvoicesButton({ disabled, month, onCreated, variant }: Pr
     if (!(await confirmLines(lines))) {
       return;
     }
-    const invoices = await createInvoices.mutateAsync({ amountCents: sumAmountCents(lines), month });
+    const invoices = await createInvoices.mutateAsync({
+      amountCents: sumAmountCents(lines),
+      month,
+    });
     if (invoices.length === 0) {
       announceError('nothing_reviewed');
       return;

@@ -11,6 +11,7 @@ from fallnah.access.caller import Caller
 from fallnah.access.policy import build_case_filter
 from fallnah.attachments.queries import find_attachment
 from fallnah.attachments.rules import JPEG, PDF
+from fallnah.billing.pdf import build_invoice_file_name
 from fallnah.errors import NoAccessError
 from fallnah.models.access_log import AccessAction
 from fallnah.models.attachments import Attachment
@@ -77,5 +78,4 @@ async def find_invoice_download(
     )
     if invoice is None:
         return None
-    title = "Stornorechnung" if invoice.cancels_invoice_id else "Rechnung"
-    return Download(invoice.case_id, f"{title}-{invoice.number}.pdf", PDF.content_type)
+    return Download(invoice.case_id, build_invoice_file_name(invoice), PDF.content_type)

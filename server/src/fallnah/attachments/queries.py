@@ -14,7 +14,7 @@ from fallnah.attachments.schemas import AttachmentPage, AttachmentResponse
 from fallnah.models.attachments import Attachment
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry, EntryRevision
-from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.pagination import PAGE_SIZE, decode_cursor, split_page
 from fallnah.schemas import Instant
 
 ATTACHMENT_SORT_KEY = TypeAdapter(tuple[Instant, UUID])
@@ -87,7 +87,7 @@ async def list_attachments(
         sort_key = decode_cursor(cursor, ATTACHMENT_SORT_KEY)
         conditions.append(tuple_(Attachment.uploaded_at, Attachment.id) < sort_key)
     attachments = await load_attachments(session, *conditions, limit=PAGE_SIZE + 1)
-    items = attachments[:PAGE_SIZE]
-    has_next_page = len(attachments) > PAGE_SIZE
-    next_cursor = encode_cursor(items[-1].uploaded_at, items[-1].id) if has_next_page else None
+    items, next_cursor = split_page(
+        attachments, lambda attachment: (attachment.uploaded_at, attachment.id)
+    )
     return AttachmentPage(items=items, next_cursor=next_cursor)

@@ -44,7 +44,10 @@ async def create_sign_in_code(
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
-    """Lock the user row before the user's invites and sessions; another order can deadlock."""
+    """Serialise changes to the invites, sessions and work sessions of user_id until commit.
+
+    Take this lock before any of those rows; another order can deadlock.
+    """
     await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 

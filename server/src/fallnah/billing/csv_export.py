@@ -13,6 +13,7 @@ from fallnah.access.caller import Caller
 from fallnah.access.log import log_access
 from fallnah.billing.lines import load_lines
 from fallnah.billing.numbering import lock_billing
+from fallnah.billing.pdf import DOCUMENT_NAMES
 from fallnah.billing.queries import load_invoices, load_positions
 from fallnah.billing.schemas import BilledCase, InvoiceResponse, PositionResponse
 from fallnah.models.billing import Invoice
@@ -22,7 +23,6 @@ DOCUMENT_COLUMNS = ("Belegart", "Nummer", "Belegdatum", "Fällig am", "Status")
 CASE_COLUMNS = ("Fall", "Aktenzeichen", "Hilfeart", "Kostenträger")
 POSITION_COLUMNS = ("Von", "Bis", "Stunden", "Stundensatz (EUR)", "Betrag (EUR)")
 TOTAL_COLUMNS = ("Rechnungsbetrag (EUR)", "Bezahlt (EUR)", "Offen (EUR)")
-KIND_NAMES = {"invoice": "Rechnung", "cancellation": "Stornorechnung"}
 STATUS_NAMES = {
     "issued": "Offen",
     "partPaid": "Teilbezahlt",
@@ -62,7 +62,7 @@ async def export_month(session: AsyncSession, caller: Caller, month: str) -> byt
 
 def format_document(invoice: InvoiceResponse) -> list[str]:
     return [
-        KIND_NAMES[invoice.kind],
+        DOCUMENT_NAMES[invoice.kind],
         str(invoice.number),
         *(format_date(date) if date else "" for date in (invoice.issue_date, invoice.due_date)),
         STATUS_NAMES[invoice.status],

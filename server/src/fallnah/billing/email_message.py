@@ -5,7 +5,7 @@ from email.message import EmailMessage
 
 from email_validator import validate_email
 
-from fallnah.billing.pdf import get_document_name
+from fallnah.billing.pdf import build_invoice_file_name, get_document_name
 from fallnah.config import MailSettings
 from fallnah.dates import get_current_instant
 from fallnah.media import get_file_path
@@ -41,6 +41,6 @@ def build_message(email: InvoiceEmail, invoice: Invoice, settings: MailSettings)
         get_file_path(settings.media_directory, invoice.pdf_file_key).read_bytes(),
         maintype="application",
         subtype="pdf",
-        filename=f"{document_name}-{invoice.number}.pdf",
+        filename=build_invoice_file_name(invoice),
     )
     return message

@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.access.caller import Caller
 from fallnah.access.log import log_access
 from fallnah.access.policy import build_case_filter
-from fallnah.billing.lines import IS_UNBILLED, BillingLine, build_month_filter, load_lines
+from fallnah.billing.lines import IS_UNBILLED, BillingLine, load_lines
 from fallnah.billing.numbering import allocate_numbers, lock_billing
 from fallnah.billing.pdf import render_invoice
 from fallnah.billing.queries import load_invoices
@@ -23,6 +23,7 @@ from fallnah.billing.schemas import BilledCase, InvoiceList
 from fallnah.changes import publish_case_changes, publish_change
 from fallnah.database import build_id_filter
 from fallnah.dates import get_current_date, get_current_instant
+from fallnah.entries.queries import build_month_filter
 from fallnah.errors import RuleViolationError
 from fallnah.media import store_file
 from fallnah.models.billing import BillingReview, Invoice, InvoicePosition

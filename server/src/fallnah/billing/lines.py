@@ -23,7 +23,7 @@ from fallnah.billing.schemas import (
 )
 from fallnah.database import build_id_filter
 from fallnah.dates import get_month_bounds, get_start_of_day
-from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
+from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS, build_month_filter
 from fallnah.models.accounts import User
 from fallnah.models.appointments import Appointment
 from fallnah.models.billing import BillingReview
@@ -58,10 +58,6 @@ class UnbilledHours:
     over_grant_minutes: int = 0
     unsigned_minutes: int = 0
     outside_period_minutes: int = 0
-
-
-def build_month_filter(month: str) -> ColumnElement[bool]:
-    return and_(Entry.date.between(*get_month_bounds(month)), ~Entry.deleted)
 
 
 async def get_billing_month(

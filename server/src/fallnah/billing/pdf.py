@@ -19,6 +19,7 @@ from fallnah.pdf.formats import (
 )
 from fallnah.pdf.text import build_paragraph
 
+DOCUMENT_NAMES = {"invoice": "Rechnung", "cancellation": "Stornorechnung"}
 # These heights put the recipient into the window of a DIN 5008 form B envelope.
 LETTERHEAD_ROW_HEIGHTS = (42 * mm, 36 * mm)
 LETTERHEAD_COLUMN_WIDTHS = (CONTENT_WIDTH - 78 * mm, 40 * mm, 38 * mm)
@@ -26,7 +27,11 @@ POSITION_COLUMN_WIDTHS = (12 * mm, CONTENT_WIDTH - 97 * mm, 27 * mm, 28 * mm, 30
 
 
 def get_document_name(invoice: Invoice) -> str:
-    return "Stornorechnung" if invoice.cancels_invoice_id else "Rechnung"
+    return DOCUMENT_NAMES["cancellation" if invoice.cancels_invoice_id else "invoice"]
+
+
+def build_invoice_file_name(invoice: Invoice) -> str:
+    return f"{get_document_name(invoice)}-{invoice.number}.pdf"
 
 
 def render_invoice(

@@ -30,7 +30,7 @@ from fallnah.models.billing import BillingReview, Invoice, InvoiceEmail, Invoice
 from fallnah.models.cases import ApprovalPeriod
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
-from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.pagination import PAGE_SIZE, decode_cursor, split_page
 from fallnah.rows import convert_to_dicts
 from fallnah.schemas import Instant, constrain_text
 
@@ -169,10 +169,9 @@ async def list_invoices(
     if cursor:
         conditions.append(tuple_(*SORT_COLUMNS) < decode_cursor(cursor, SORT_KEY))
     invoices = await load_invoices(session, caller, *conditions, limit=PAGE_SIZE + 1)
-    items = invoices[:PAGE_SIZE]
-    next_cursor = None
-    if len(invoices) > PAGE_SIZE:
-        next_cursor = encode_cursor(items[-1].created_at, items[-1].number or "", items[-1].id)
+    items, next_cursor = split_page(
+        invoices, lambda invoice: (invoice.created_at, invoice.number or "", invoice.id)
+    )
     await log_access(session, caller, {invoice.case_id for invoice in items}, "view")
     return InvoicePage(
         items=items, next_cursor=next_cursor, open_cents=open_cents, open_count=open_count

@@ -8,7 +8,8 @@ from fallnah.access.authorization import AuthorizedCase
 from fallnah.cases.schemas import AccessLogPage, AccessLogResponse
 from fallnah.models.access_log import AccessLog
 from fallnah.models.accounts import User
-from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.pagination import PAGE_SIZE, decode_cursor, split_page
+from fallnah.rows import validate_rows
 from fallnah.schemas import Instant
 
 ACCESS_SORT_KEY = TypeAdapter(tuple[Instant, UUID])
@@ -30,7 +31,6 @@ async def list_accesses(
     if cursor:
         sort_key = decode_cursor(cursor, ACCESS_SORT_KEY)
         query = query.where(tuple_(AccessLog.at, AccessLog.id) < sort_key)
-    rows = (await session.execute(query)).all()
-    items = [AccessLogResponse.model_validate(row) for row in rows[:PAGE_SIZE]]
-    next_cursor = encode_cursor(items[-1].at, items[-1].id) if len(rows) > PAGE_SIZE else None
+    accesses = validate_rows(AccessLogResponse, await session.execute(query))
+    items, next_cursor = split_page(accesses, lambda access: (access.at, access.id))
     return AccessLogPage(items=items, next_cursor=next_cursor)

@@ -9,7 +9,7 @@ from fallnah.access.policy import build_case_filter
 from fallnah.cases.rules import matches_search
 from fallnah.cases.schemas import ArchivedCasePage, ArchivedCaseResponse, ArchiveSearchRequest
 from fallnah.models.cases import Case
-from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.pagination import PAGE_SIZE, decode_cursor, split_page
 from fallnah.schemas import Name
 
 CASE_SORT_KEY = TypeAdapter(tuple[Name, UUID])
@@ -35,6 +35,6 @@ async def search_archive(
         for row in await session.execute(query)
         if matches_search(f"{row.name} {row.client_ref}", request.search)
     ]
-    items = [ArchivedCaseResponse.model_validate(row) for row in rows[:PAGE_SIZE]]
-    next_cursor = encode_cursor(items[-1].name, items[-1].id) if len(rows) > PAGE_SIZE else None
+    page_rows, next_cursor = split_page(rows, lambda row: (row.name, row.id))
+    items = [ArchivedCaseResponse.model_validate(row) for row in page_rows]
     return ArchivedCasePage(items=items, next_cursor=next_cursor)

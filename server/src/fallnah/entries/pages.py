@@ -15,7 +15,7 @@ from fallnah.database import execute_core
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS, build_entries_query
 from fallnah.entries.schemas import EntryResponse
 from fallnah.models.entries import Entry
-from fallnah.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from fallnah.pagination import PAGE_SIZE, decode_cursor, split_page
 from fallnah.rows import convert_to_dicts
 from fallnah.schemas import LocalDate, LocalTime
 
@@ -54,7 +54,5 @@ async def load_entry_page_json(
         query = query.where(tuple_(Entry.date, Entry.start_time, Entry.id) < sort_key)
     result = await execute_core(session, query, case.caller.parameters | {"case_id": case.id})
     rows = convert_to_dicts(result)
-    items, next_cursor = rows[:PAGE_SIZE], None
-    if len(rows) > PAGE_SIZE:
-        next_cursor = encode_cursor(items[-1]["date"], items[-1]["startTime"], items[-1]["id"])
+    items, next_cursor = split_page(rows, lambda row: (row["date"], row["startTime"], row["id"]))
     return to_json({"items": items, "nextCursor": next_cursor})

@@ -4,13 +4,14 @@ from typing import Any
 from uuid import UUID
 
 import sqlalchemy
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
 from fallnah.access.caller import Caller, CallerPlaceholder
 from fallnah.access.log import log_access
 from fallnah.access.policy import build_case_filter, build_entry_filter, build_revision_filter
+from fallnah.dates import get_month_bounds
 from fallnah.entries.schemas import (
     EntryHistoryResponse,
     EntryResponse,
@@ -29,6 +30,10 @@ ENTRY_RESPONSE_COLUMNS: list[ColumnElement[Any]] = [
     *(column for column in Entry.__table__.columns if column.key in EntryResponse.model_fields),
     LOCK_REASON,
 ]
+
+
+def build_month_filter(month: str) -> ColumnElement[bool]:
+    return and_(Entry.date.between(*get_month_bounds(month)), ~Entry.deleted)
 
 
 def build_entries_query(caller: Caller | CallerPlaceholder) -> Select[*tuple[Any, ...]]:

@@ -12,8 +12,11 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = "DejaVuSans"
 BOLD_FONT = "DejaVuSans-Bold"
 
-for font_name in (REGULAR_FONT, BOLD_FONT):
-    registerFont(TTFont(font_name, str(FONT_DIRECTORY / f"{font_name}.ttf")))
+FONTS_BY_NAME = {
+    name: TTFont(name, str(FONT_DIRECTORY / f"{name}.ttf")) for name in (REGULAR_FONT, BOLD_FONT)
+}
+for font in FONTS_BY_NAME.values():
+    registerFont(font)
 
 TEXT_COLOR = HexColor("#121A35")
 MUTED_COLOR = HexColor("#545D78")

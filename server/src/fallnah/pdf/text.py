@@ -13,10 +13,10 @@ from bidi import get_base_level, get_display
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.utils import simpleSplit
-from reportlab.pdfbase.pdfmetrics import getFont, stringWidth
+from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.platypus import Flowable
 
-from fallnah.pdf.styles import BODY
+from fallnah.pdf.styles import BODY, FONTS_BY_NAME
 
 # Keeps a two-line cell, such as a date and its time, on one page.
 MIN_SPLIT_LINE_COUNT = 2
@@ -34,7 +34,7 @@ def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Flowable:
 
 def escape_missing_glyphs(line: str, font_name: str) -> str:
     """Replace each character that the font cannot draw with its code point, as in `[U+1F44D]`."""
-    glyphs_by_code_point = getFont(font_name).face.charToGlyph
+    glyphs_by_code_point = FONTS_BY_NAME[font_name].face.charToGlyph
     return "".join(
         character
         if ord(character) in glyphs_by_code_point or character.isspace()

@@ -3,22 +3,16 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
-from fallnah.dates import get_month_bounds
+from fallnah.entries.queries import build_month_filter
 from fallnah.models.accounts import User
 from fallnah.models.entries import Entry
 from fallnah.models.service_records import ServiceRecord
 from fallnah.service_records.rules import calculate_end_time
 from fallnah.service_records.schemas import ServiceMonthResponse, ServiceRecordResponse, ServiceRow
-
-
-def build_month_filter(case: AuthorizedCase, month: str) -> ColumnElement[bool]:
-    return and_(
-        Entry.case_id == case.id, Entry.date.between(*get_month_bounds(month)), ~Entry.deleted
-    )
 
 
 def build_row(entry: Entry, worker_name: str) -> ServiceRow:
@@ -40,7 +34,7 @@ async def get_service_month(
     entries = await session.execute(
         select(Entry, User.display_name)
         .join(User, User.id == Entry.worker_id)
-        .where(build_month_filter(case, month))
+        .where(Entry.case_id == case.id, build_month_filter(month))
         .order_by(Entry.date, Entry.start_time, Entry.id)
     )
     rows_by_record_id: dict[UUID | None, list[ServiceRow]] = defaultdict(list)

@@ -10,13 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.access.authorization import AuthorizedCase
 from fallnah.cases.service import get_case, lock_case
 from fallnah.dates import get_current_instant
+from fallnah.entries.queries import build_month_filter
 from fallnah.errors import NoAccessError, RuleViolationError
 from fallnah.media import store_files
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
 from fallnah.models.service_records import ServiceRecord
 from fallnah.service_records.document import RecordContent, render_record
-from fallnah.service_records.queries import build_month_filter, get_service_month
+from fallnah.service_records.queries import get_service_month
 from fallnah.service_records.schemas import (
     ServiceMonthResponse,
     ServiceRecordRequest,
@@ -85,7 +86,11 @@ async def lock_unsigned_entries(
     """Lock the entries, then check that the month's unsigned rows are those the client saw."""
     locked_ids = await session.scalars(
         select(Entry.id)
-        .where(build_month_filter(case, request.month), Entry.service_record_id.is_(None))
+        .where(
+            Entry.case_id == case.id,
+            build_month_filter(request.month),
+            Entry.service_record_id.is_(None),
+        )
         # Invoicing locks entries in the same order, which prevents a deadlock.
         .order_by(Entry.id)
         .with_for_update()

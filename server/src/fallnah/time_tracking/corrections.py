@@ -7,6 +7,7 @@ from sqlalchemy import and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
+from fallnah.auth.service import lock_user
 from fallnah.changes import publish_change
 from fallnah.dates import Interval, get_current_instant
 from fallnah.errors import NoAccessError, RuleViolationError
@@ -18,7 +19,6 @@ from fallnah.time_tracking.work_sessions import (
     SessionOverlapError,
     find_latest_session,
     load_work_sessions,
-    lock_work_sessions,
     require_past_instant,
     set_session_times,
 )
@@ -31,7 +31,7 @@ async def save_work_session(
 ) -> WorkSessionResponse:
     """Add the session or replace its times. Unchanged times record no correction."""
     member = await authorize_member_edit(session, caller, request.user_id)
-    await lock_work_sessions(session, member.id)
+    await lock_user(session, member.id)
     work_session = await session.get(WorkSession, work_session_id)
     if work_session and work_session.user_id != member.id:
         raise NoAccessError(f"no access to workSessionId {work_session_id}")
@@ -62,7 +62,7 @@ async def remove_work_session(
     if work_session is None:
         raise NoAccessError(f"no access to workSessionId {work_session_id}")
     member = await authorize_member_edit(session, caller, work_session.user_id)
-    await lock_work_sessions(session, member.id)
+    await lock_user(session, member.id)
     await session.refresh(work_session)
     if not work_session.removed:
         await record_correction(session, caller, work_session, "removed", reason)

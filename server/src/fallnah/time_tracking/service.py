@@ -5,6 +5,7 @@ import datetime as dt
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
+from fallnah.auth.service import lock_user
 from fallnah.changes import publish_change
 from fallnah.dates import Interval, get_current_instant
 from fallnah.errors import NoAccessError, RuleViolationError
@@ -16,7 +17,6 @@ from fallnah.time_tracking.work_sessions import (
     SessionOverlapError,
     find_latest_session,
     load_clock_state,
-    lock_work_sessions,
     require_past_instant,
     set_session_times,
 )
@@ -32,7 +32,7 @@ async def save_clock_event(
     session: AsyncSession, caller: Caller, request: ClockEventRequest
 ) -> ClockEventResponse:
     """Apply the event once. A replay changes nothing and returns the current clock state."""
-    await lock_work_sessions(session, caller.id)
+    await lock_user(session, caller.id)
     event = await session.get(ClockEvent, request.id)
     if event is None:
         await apply_clock_event(session, caller, request)

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.access.caller import Caller
 from fallnah.dates import ONE_DAY, Interval, get_current_date, get_current_instant, get_local_date
 from fallnah.errors import RuleViolationError
-from fallnah.models.accounts import User
 from fallnah.models.time_tracking import Site, WorkSession
 from fallnah.time_tracking.rules import calculate_worked_minutes
 from fallnah.time_tracking.schemas import ClockState, WorkSessionResponse
@@ -23,11 +22,6 @@ class SessionOverlapError(RuleViolationError):
     def __init__(self, other: WorkSession) -> None:
         message = f"the time overlaps workSessionId {other.id}, which starts at {other.start}"
         super().__init__("session_overlap", message)
-
-
-async def lock_work_sessions(session: AsyncSession, user_id: UUID) -> None:
-    """Serialize changes to the work sessions of user_id until commit."""
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 
 def require_past_instant(parameter: str, instant: dt.datetime) -> None:
