@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     locale: 'en-GB',
     screenshot: 'only-on-failure',

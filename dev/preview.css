@@ -41,6 +41,12 @@ select {
   overflow: clip;
   position: relative;
 }
+/* A covered screen keeps its layout and scroll position on a phone. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }

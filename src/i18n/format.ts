@@ -1,4 +1,6 @@
 // Month and weekday names come from the translations, because Hermes lacks parts of Intl.
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import {
   addMinutesToTime,
   countDaysBetween,
@@ -14,8 +16,19 @@ import { i18n } from '.';
 
 type DatePattern = keyof typeof common.datePatterns;
 
+// Lists format dozens of values per render, and creating an Intl formatter is slow on Hermes.
+const getLanguageFormats = lruMemoize((language: string) => ({
+  decimal: new Intl.NumberFormat(language, {
+    maximumFractionDigits: 2,
+    minimumFractionDigits: 2,
+    useGrouping: false,
+  }),
+  money: new Intl.NumberFormat(language, { currency: 'EUR', style: 'currency' }),
+  names: i18n.t('common.calendarNames', { returnObjects: true }),
+}));
+
 function getCalendarName(list: keyof typeof common.calendarNames, ordinal: number): string {
-  return i18n.t(`common.calendarNames.${list}`).split(' ')[ordinal - 1] ?? '';
+  return getLanguageFormats(i18n.language).names[list].split(' ')[ordinal - 1] ?? '';
 }
 
 /** Formats a date (`YYYY-MM-DD`) or a month (`YYYY-MM`). */
@@ -75,16 +88,12 @@ export function formatBalance(minutes: number): string {
 }
 
 export function formatMoney(cents: number): string {
-  return (cents / 100).toLocaleString(i18n.language, { currency: 'EUR', style: 'currency' });
+  return getLanguageFormats(i18n.language).money.format(cents / 100);
 }
 
 /** Two decimals, without grouping or unit: "1265.40". */
 export function formatDecimal(value: number): string {
-  return value.toLocaleString(i18n.language, {
-    maximumFractionDigits: 2,
-    minimumFractionDigits: 2,
-    useGrouping: false,
-  });
+  return getLanguageFormats(i18n.language).decimal.format(value);
 }
 
 /** Hours as a factor of an amount: "7.25 h". */

@@ -38,7 +38,7 @@ export function StatusCard(): ReactNode {
             <Typography color="heroCaption" variant="caption">
               {runningSession ? describeSession(runningSession) : t('time.clock.title')}
             </Typography>
-            <Typography color="onHero" tabular variant="heading">
+            <Typography color="onHero" tabular variant={runningSession ? 'heading' : 'strong'}>
               {runningSession
                 ? formatHours(calculateWorkedMinutes(runningSession, now))
                 : t('time.clock.notClockedIn')}
