@@ -184,7 +184,9 @@ async def test_nothing_is_sent_without_verified_tls(
 
 def test_smtp_host_requires_a_sender(tmp_path):
     with pytest.raises(ValidationError, match="SMTP_HOST and SMTP_SENDER"):
-        MailSettings(database_url="", media_directory=tmp_path, smtp_host="127.0.0.1")
+        MailSettings(
+            database_url="postgresql:///fallnah", media_directory=tmp_path, smtp_host="127.0.0.1"
+        )
 
 
 async def test_recipient_domain_with_umlaut_is_encoded(manager_client, case, invoice, smtp_server):
