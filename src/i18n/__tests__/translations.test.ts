@@ -56,7 +56,7 @@ it('has the same placeholders in both languages', () => {
   expect(listPlaceholdersByKey(de)).toEqual(listPlaceholdersByKey(en));
 });
 
-it('has no key that the source does not mention, literally or in a template', () => {
+it('has no key that the source does not read, by name, template or parent object', () => {
   const source = readSources('src', /\.tsx?$/);
   const templatePatterns = [...source.matchAll(/`(\w+\.[\w.]*\$\{[^`}]+\}[\w.]*)`/g)].map(
     ([, template]) => new RegExp(`^${template.replace(/\$\{.+\}/, String.raw`\w+`)}$`),
@@ -65,6 +65,7 @@ it('has no key that the source does not mention, literally or in a template', ()
   const unusedKeys = listKeys(en)
     .map((key) => key.replace(/_(one|other)$/, ''))
     .filter((key) => !key.includes('.errors.') && !source.includes(`'${key}'`))
+    .filter((key) => !source.includes(`'${key.replace(/\.\w+$/, '')}', { returnObjects: true }`))
     .filter((key) => !templatePatterns.some((pattern) => pattern.test(key)));
 
   expect(unusedKeys).toEqual([]);
