@@ -114,6 +114,21 @@ describe('a transient error', () => {
 
     expect(listServerTexts(app)).toEqual(['Independent']);
   });
+
+  it('lets independent items pass an item whose handler keeps throwing', async () => {
+    const app = await startHeadlessApp();
+    // The handler throws a TypeError for an operation without an event.
+    app.api.setRoute('POST /clock-events', () => ({}));
+    app.session.outbox.enqueue({ event: undefined, kind: 'clockEvent' });
+    app.saveEntry({ text: 'Independent' });
+
+    await advanceClock(15_000);
+
+    expect(listServerTexts(app)).toEqual(['Independent']);
+    expect(app.getUnsentChanges()).toMatchObject([
+      { operation: { kind: 'clockEvent' }, state: 'pending' },
+    ]);
+  });
 });
 
 describe('a refusal', () => {
