@@ -62,6 +62,22 @@ describe.each([DATE_IN_SNAPSHOT, DATE_BEFORE_SNAPSHOT])('a cached entry dated %s
   );
 });
 
+it.each([
+  ['an entry becomes confidential', (api) => api.editEntry('entry', { confidential: true })],
+  ['the case lead changes', (api) => api.editCase({ caseLeadId: OTHER_WORKER.id })],
+])('removes the cached service record rows of a case when %s', async (_, changeServerData) => {
+  const entry = buildEntry({ id: 'entry', workerId: OTHER_WORKER.id });
+  const app = await startHeadlessApp({ entries: [entry] });
+  app.session.queryClient.setQueryData(queryKeys.case(CASE_ID, 'serviceRecords', '2027-01'), {
+    unsignedRows: [{ entryId: entry.id, text: TEXT }],
+  });
+  changeServerData(app.api);
+
+  await app.session.syncNow();
+
+  expect(dumpCache(app)).not.toContain(TEXT);
+});
+
 it('keeps pages whose entries the snapshot confirms', async () => {
   const app = await startHeadlessApp({ entries: [buildEntry({ date: DATE_IN_SNAPSHOT })] });
   await viewCase(app);

@@ -255,6 +255,18 @@ describe('the session', () => {
 
     expect(app.api.database.revisions).toMatchObject([{ workerId: WORKER.id }]);
   });
+
+  it('keeps a queued entry when another user saves one on the phone', async () => {
+    const app = await startHeadlessApp();
+    app.saveEntry({ text: 'First user' });
+    await app.signIn(OTHER_WORKER);
+    app.saveEntry({ text: 'Second user', workerId: OTHER_WORKER.id });
+    await advanceClock();
+
+    await app.signIn(WORKER);
+
+    expect(listServerTexts(app)).toEqual(['Second user', 'First user']);
+  });
 });
 
 describe('an entry that a queued edit makes confidential', () => {
