@@ -1,10 +1,5 @@
-import type {
-  AppStatus,
-  Coordinates,
-  PermissionName,
-  UnlockMethod,
-  Unsubscribe,
-} from '@/device/types';
+import type { AppStatus, PermissionName, UnlockMethod, Unsubscribe } from '@/device/types';
+import type { Coordinates } from '@/domain/coordinates';
 
 const STORAGE_KEY = 'phone-state';
 

@@ -49,3 +49,9 @@ export async function startFreeEntry(user: User) {
   await pressButton(user, 'Add entry or visit');
   await pressButton(user, /^New entry/);
 }
+
+export async function fillFields(user: User, textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await user.paste(screen.getByLabelText(label), text);
+  }
+}

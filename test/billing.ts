@@ -1,12 +1,10 @@
-import { screen } from '@testing-library/react-native';
-
 import type { BillingLine, InvoiceDetail } from '@/domain/billing';
 
 import type { RouteHandler } from './fakeApi/request';
 
-import { openTab, pressButton, type User } from './actions';
+import { openTab, pressButton, pressRadio, type User } from './actions';
 import { CASE_ID, MANAGER } from './factories';
-import { advanceTime, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 type Options = {
   invoices?: InvoiceDetail[];
@@ -84,24 +82,20 @@ export function buildInvoice(fields: Partial<InvoiceDetail> = {}): InvoiceDetail
 /** The read routes serve lines and invoices by reference, so a test's own routes can change them. */
 export async function openBilling({ invoices = [], lines = [], routes }: Options) {
   const app = await renderApp({ signedInAs: MANAGER });
-  const billingRoutes: Options['routes'] = {
+  app.api.setRoutes({
     'GET /billing/{month}': ({ pathIds }) => ({
       lines: lines.filter(({ month }) => month === pathIds[0]),
     }),
     'GET /invoices': () => ({ items: invoices, nextCursor: null, openCents: 0, openCount: 0 }),
     'GET /invoices/{id}': ({ pathIds }) => invoices.find(({ id }) => id === pathIds[0]),
     ...routes,
-  };
-  for (const [route, handler] of Object.entries(billingRoutes)) {
-    app.api.setRoute(route, handler);
-  }
+  });
   await openTab(app.user, 'Billing');
   return app;
 }
 
 export async function showInvoices(user: User) {
-  await user.press(screen.getByRole('radio', { name: 'Invoices' }));
-  await advanceTime(50);
+  await pressRadio(user, 'Invoices');
 }
 
 export async function openInvoice(invoice: InvoiceDetail, options: Options = {}) {

@@ -4,7 +4,6 @@ import { TextInput, View } from 'react-native';
 
 import type {
   AppStatus,
-  Coordinates,
   Device,
   FileContent,
   PermissionName,
@@ -12,6 +11,7 @@ import type {
   PickedFile,
   UnlockMethod,
 } from '@/device/types';
+import type { Coordinates } from '@/domain/coordinates';
 
 import type { FakeApi } from './fakeApi';
 

@@ -1,13 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import type { Member } from '@/domain/types';
 
-import { openTab, pressButton, type User } from './actions';
+import { openTab, pressButton } from './actions';
 import { ADMIN } from './factories';
 import { addManagementRoutes, type ManagementData } from './fakeApi/managementRoutes';
 import { renderApp } from './renderApp';
 
-export type TeamOptions = ManagementData & { signedInAs?: Member };
+type TeamOptions = ManagementData & { signedInAs?: Member };
 
 export async function renderTeam({ signedInAs = ADMIN, ...data }: TeamOptions = {}) {
   const app = await renderApp({ prepare: ({ api }) => addManagementRoutes(api, data), signedInAs });
@@ -19,10 +17,4 @@ export async function renderSettings(options?: TeamOptions) {
   const app = await renderTeam(options);
   await pressButton(app.user, 'Organisation settings');
   return app;
-}
-
-export async function fillFields(user: User, textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await user.paste(screen.getByLabelText(label), text);
-  }
 }

@@ -1,18 +1,18 @@
 import type { WorkSession } from '@/domain/workSessions';
 
 import { openTab, pressButton } from './actions';
-import { installClockRoutes, SITE_TOKEN } from './fakeApi/clockRoutes';
+import { addClockRoutes, SITE_TOKEN } from './fakeApi/clockRoutes';
 import { renderApp, runAndSettle } from './renderApp';
 
 type Options = Parameters<typeof renderApp>[0] & { sessions?: WorkSession[] };
 
 /** Renders the app with one site and opens the Time tab. */
 export async function renderTimeTab({ prepare, sessions = [], ...options }: Options = {}) {
-  let clockServer: ReturnType<typeof installClockRoutes>;
+  let clockServer: ReturnType<typeof addClockRoutes>;
   const app = await renderApp({
     ...options,
     prepare(environment) {
-      clockServer = installClockRoutes(environment.api, sessions);
+      clockServer = addClockRoutes(environment.api, sessions);
       prepare?.(environment);
     },
   });

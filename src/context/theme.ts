@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { darkColors, lightColors, type Palette } from '@/assets/theme';
 
-export type ColorScheme = 'dark' | 'light';
+type ColorScheme = 'dark' | 'light';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 

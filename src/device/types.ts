@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { Coordinates } from '@/domain/coordinates';
+
 export type Unsubscribe = () => void;
 
 /** `inactive`: a system dialog or the app switcher covers the app. It does not lock. */
@@ -72,8 +74,6 @@ export type Permissions = {
   openSettings: () => Promise<void>;
   request: (name: PermissionName) => Promise<PermissionState>;
 };
-
-export type Coordinates = { lat: number; lng: number };
 
 export type Locator = {
   /** Takes one new fix. Rejects if none arrives within 20 s. */

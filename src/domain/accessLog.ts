@@ -7,7 +7,7 @@ const OFFLINE_DELAY_MINUTES = 5;
 
 type Access = Schemas['AccessLogResponse'];
 
-export type AccessGroup = Access & { date: string; isOffline: boolean };
+type AccessGroup = Access & { date: string; isOffline: boolean };
 
 function isReportedLate({ at, receivedAt }: Access): boolean {
   return receivedAt !== null && countMinutesBetween(at, receivedAt) >= OFFLINE_DELAY_MINUTES;

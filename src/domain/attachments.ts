@@ -7,7 +7,7 @@ import { buildOptionalTextSchema } from './text';
 
 export type Attachment = Schemas['AttachmentResponse'];
 
-export const MAX_FILE_BYTES = 15 * 1024 * 1024;
+const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
 export const captionFormSchema = z.object({ caption: buildOptionalTextSchema(500) });
 

@@ -30,6 +30,10 @@ export function getCurrentDate(): string {
   return DateTime.now().toISODate();
 }
 
+export function getCurrentMonth(): string {
+  return toMonth(getCurrentDate());
+}
+
 export function getCurrentInstant(): string {
   return new Date().toISOString();
 }

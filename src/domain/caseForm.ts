@@ -4,11 +4,10 @@ import type { CaseFile } from './types';
 
 import { addDays } from './calendar';
 import { amountInputSchema, hoursInputSchema } from './numberInput';
-import { buildOptionalTextSchema, buildRequiredTextSchema } from './text';
+import { buildOptionalTextSchema, nameSchema } from './text';
 
 export const MAX_APPROVAL_PERIODS = 100;
 export const MAX_GOALS = 100;
-export const MAX_NAME_LENGTH = 120;
 const MAX_ASSIGNED_WORKERS = 50;
 const MAX_GOAL_LENGTH = 500;
 const MAX_GRANTED_HOURS = 31 * 24;
@@ -85,10 +84,10 @@ export const caseFormSchema = z.object({
     .array(z.string())
     .max(MAX_ASSIGNED_WORKERS, `too_many_workers:${MAX_ASSIGNED_WORKERS}`),
   caseLeadId: z.string().min(1, 'case_lead_required'),
-  clientRef: buildRequiredTextSchema(MAX_NAME_LENGTH),
+  clientRef: nameSchema,
   goals: goalsSchema,
   helpType: z.string().pipe(z.enum(HELP_TYPES, 'help_type_required')),
-  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
+  name: nameSchema,
   welfareOfficeId: z.string().min(1, 'welfare_office_required'),
 });
 

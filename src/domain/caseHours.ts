@@ -1,6 +1,6 @@
 import type { ApprovalPeriod, CaseFile } from './types';
 
-import { addDays, addMonths, getCurrentDate, toMonth } from './calendar';
+import { addDays, addMonths, getCurrentMonth, toMonth } from './calendar';
 
 const WARNING_PERCENT = 90;
 const APPROVAL_WARNING_DAYS = 42;
@@ -16,7 +16,7 @@ export type MonthUsage = {
   usedMinutes: number;
 };
 
-export type ApprovalWarning =
+type ApprovalWarning =
   { date: string; kind: 'ended' | 'ending' | 'upcoming' } | { date?: undefined; kind: 'missing' };
 
 export function findApprovalPeriod(caseFile: CaseFile, date: string): ApprovalPeriod | undefined {
@@ -48,7 +48,7 @@ export function calculateMonthUsage(caseFile: CaseFile, date: string): MonthUsag
 
 /** The snapshot has the used minutes of the current and the previous month only. */
 export function isSnapshotMonth(month: string): boolean {
-  return month >= addMonths(toMonth(getCurrentDate()), -1);
+  return month >= addMonths(getCurrentMonth(), -1);
 }
 
 /** Keeps the totals of workingCase, which include unsent entries, and adds the earlier months. */

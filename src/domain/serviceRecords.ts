@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { LocalEntry, Schemas } from './types';
 
 import { toMonth } from './calendar';
-import { buildRequiredTextSchema } from './text';
+import { nameSchema } from './text';
 
 export type ServiceMonth = Schemas['ServiceMonthResponse'];
 export type ServiceRecord = Schemas['ServiceRecordResponse'];
@@ -11,7 +11,7 @@ export type ServiceRow = Schemas['ServiceRow'];
 
 export type CaseMonth = { caseId: string; month: string };
 
-export const signerFormSchema = z.object({ signerName: buildRequiredTextSchema(120) });
+export const signerFormSchema = z.object({ signerName: nameSchema });
 
 /** Identifies what a signature covers: a JSON object from entry id to version. */
 export function serializeEntryVersions(rows: ServiceRow[]): string {

@@ -1,12 +1,12 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
+import type { Coordinates } from './coordinates';
 import type { Schemas } from './types';
 
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-type Position = { lat: number; lng: number };
 type Site = Schemas['SiteSummary'];
 
 export type SiteDistance = { distanceM: number; isInside: boolean; site: Site };
@@ -18,7 +18,7 @@ export function findSiteByToken(sites: Site[], qrToken: string): Site | undefine
 }
 
 /** Returns the great-circle distance by the haversine formula. */
-function calculateDistanceM(a: Position, b: Position): number {
+function calculateDistanceM(a: Coordinates, b: Coordinates): number {
   const haversine =
     Math.sin(((b.lat - a.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
     Math.cos(a.lat * RADIANS_PER_DEGREE) *
@@ -28,7 +28,7 @@ function calculateDistanceM(a: Position, b: Position): number {
 }
 
 /** Returns the nearest site whose radius contains position, otherwise the nearest of all. */
-export function findNearestSite(sites: Site[], position: Position): SiteDistance | undefined {
+export function findNearestSite(sites: Site[], position: Coordinates): SiteDistance | undefined {
   const distances = sites
     .map((site) => {
       const distanceM = calculateDistanceM(position, site);

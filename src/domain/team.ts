@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { Member, Schemas } from './types';
 
 import { amountInputSchema, buildOptionalInputSchema, hoursInputSchema } from './numberInput';
-import { nameSchema } from './organisation';
+import { nameSchema } from './text';
 
 export type MemberDetail = Schemas['MemberResponse'];
-export type MemberStatus = 'active' | 'deactivated' | 'invited';
+type MemberStatus = 'active' | 'deactivated' | 'invited';
 export type Role = MemberDetail['role'];
 export type SignInCode = Schemas['SignInCodeResponse'];
 export type Team = Schemas['TeamResponse'];
@@ -14,7 +14,7 @@ export type TeamMember = Schemas['TeamMember'];
 export type WorkTarget = Schemas['TargetResponse'];
 
 /** index and rowCount refer to the section of members with the same status. */
-export type TeamRow = { index: number; member: TeamMember; rowCount: number; status: MemberStatus };
+type TeamRow = { index: number; member: TeamMember; rowCount: number; status: MemberStatus };
 
 export const ROLES = ['worker', 'manager', 'admin'] as const;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const MAX_NAME_LENGTH = 120;
+
 const SURROGATE_PAIR_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Counts as the server does; `text.length` counts an emoji twice. */
@@ -23,6 +25,8 @@ export function buildOptionalTextSchema(maxLength: number): z.ZodString {
 export function buildRequiredTextSchema(maxLength: number, emptyCode = 'required'): z.ZodString {
   return buildOptionalTextSchema(maxLength).min(1, emptyCode);
 }
+
+export const nameSchema = buildRequiredTextSchema(MAX_NAME_LENGTH);
 
 export function getInitials(name: string): string {
   const initials = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);

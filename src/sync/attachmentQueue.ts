@@ -25,11 +25,15 @@ export function isUnconfirmed(item: OutboxItem): boolean {
   return item.errorCode === UNCONFIRMED_CODE;
 }
 
+function markUnconfirmed(outbox: Outbox, item: OutboxItem): void {
+  outbox.set(item.id, { ...item, errorCode: UNCONFIRMED_CODE, state: 'failed' });
+}
+
 /** Replay starts in a microtask and skips failed items, so it never sees this one as pending. */
 function enqueueUnconfirmed(outbox: Outbox, operation: AttachmentOperation): string {
   outbox.enqueue(operation);
   const item = outbox.getAll().at(-1) as OutboxItem;
-  outbox.set(item.id, { ...item, errorCode: UNCONFIRMED_CODE, state: 'failed' });
+  markUnconfirmed(outbox, item);
   return item.id;
 }
 
@@ -76,7 +80,7 @@ export async function storePickedFile(
 export function holdEntryAttachments(outbox: Outbox, entryId: string): void {
   for (const item of outbox.getAll()) {
     if (isAttachmentItem(item) && item.operation.entryId === entryId) {
-      outbox.set(item.id, { ...item, errorCode: UNCONFIRMED_CODE, state: 'failed' });
+      markUnconfirmed(outbox, item);
     }
   }
 }

@@ -1,10 +1,19 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query';
 
-import type { Entry } from '@/domain/types';
+import type { Entry, Schemas } from '@/domain/types';
 
-import { ENTRY_PAGES_FILTER, type EntryPages } from './entryPages';
+import { queryKeys } from '@/data/queryKeys';
+
 import { mergeEntries } from './merge';
 import { updateSnapshot } from './snapshot';
+
+export type EntryPages = InfiniteData<Schemas['EntryPage']>;
+
+/** Matches the paged entry lists of all cases: `queryKeys.case(caseId, 'entries', ...)`. */
+export const ENTRY_PAGES_FILTER: QueryFilters = {
+  predicate: ({ queryKey }) => queryKey[2] === 'entries',
+  queryKey: queryKeys.cases(),
+};
 
 /** Replaces the copy of serverEntry in entries, or removes it if it was deleted or moved. */
 function replaceEntry(entries: Entry[], serverEntry: Entry): Entry[] {

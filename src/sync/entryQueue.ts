@@ -3,7 +3,7 @@ import type { Entry } from '@/domain/types';
 import type { EntryOperation } from './operations/entry';
 import type { Outbox, OutboxItem } from './outbox';
 
-export function isEntryItem(item: OutboxItem): item is OutboxItem<EntryOperation> {
+function isEntryItem(item: OutboxItem): item is OutboxItem<EntryOperation> {
   return item.operation.kind === 'entry';
 }
 
@@ -16,7 +16,7 @@ export function selectEntryItems(
     .filter((item) => item.operation.entry.id === entryId);
 }
 
-export function discardEntryItems(outbox: Outbox, entryId: string): void {
+function discardEntryItems(outbox: Outbox, entryId: string): void {
   outbox.deleteItems(selectEntryItems(outbox.getAll(), entryId));
 }
 

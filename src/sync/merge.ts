@@ -2,18 +2,7 @@
 import type { Appointment, CaseFile, Entry, Snapshot } from '@/domain/types';
 
 import { toMonth } from '@/domain/calendar';
-
-export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
-/** Replaces or appends changedItems. Of several with the same id, the last one counts. */
-export function upsertById<Item extends { id: string }>(
-  items: Item[],
-  changedItems: Item[],
-): Item[] {
-  return [...indexById([...items, ...changedItems]).values()];
-}
+import { indexById, upsertById } from '@/domain/collections';
 
 // Totals are adjusted rather than recomputed, because they include entries hidden from the user.
 function addUsedMinutes(

@@ -1,8 +1,10 @@
 import type { CaseFile, LocalAppointment, LocalEntry, Member, Snapshot } from '@/domain/types';
 
+import { indexById } from '@/domain/collections';
+
 import type { OutboxItem } from './outbox';
 
-import { indexById, mergeAppointments, mergeEntries } from './merge';
+import { mergeAppointments, mergeEntries } from './merge';
 
 /** The snapshot as it will be once the server has accepted the outbox. */
 export type WorkingSet = Omit<Snapshot, 'appointments' | 'entries'> & {

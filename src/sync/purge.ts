@@ -4,10 +4,9 @@ import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { Schemas, Snapshot } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
+import { indexById } from '@/domain/collections';
 
 import type { Outbox } from './outbox';
-
-import { indexById } from './merge';
 
 /** Managers also read archived cases, which no snapshot lists. */
 function canOpenCase({ cases, user }: Snapshot, caseId: unknown): boolean {

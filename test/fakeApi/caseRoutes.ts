@@ -59,7 +59,5 @@ const caseRoutes: Record<string, RouteHandler> = {
 
 /** Adds the routes with which managers maintain cases. Pass it to renderApp as `prepare`. */
 export function addCaseRoutes({ api }: { api: FakeApi }) {
-  for (const [route, handler] of Object.entries(caseRoutes)) {
-    api.setRoute(route, handler);
-  }
+  api.setRoutes(caseRoutes);
 }

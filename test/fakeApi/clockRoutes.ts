@@ -50,7 +50,7 @@ function buildAccountDay(session: WorkSession) {
 }
 
 /** Adds SITE and the time clock's routes to api. Returns the requests that they accepted. */
-export function installClockRoutes(api: FakeApi, initialSessions: WorkSession[]) {
+export function addClockRoutes(api: FakeApi, initialSessions: WorkSession[]) {
   const clockServer = {
     corrections: [] as object[],
     events: [] as ClockEvent[],

@@ -11,7 +11,7 @@ import { Refusal, type RouteHandler } from './request';
 import { syncRoutes } from './syncRoutes';
 
 /** A status code, or: the request is lost, the response is lost, a Wi-Fi login page answers. */
-export type Fault = 'captivePortal' | 'lostResponse' | 'timeout' | number;
+type Fault = 'captivePortal' | 'lostResponse' | 'timeout' | number;
 
 /** An in-memory API that holds versions like the server and injects faults. */
 export class FakeApi {
@@ -122,6 +122,10 @@ export class FakeApi {
   /** Adds or replaces a route such as `GET /billing/{month}`. The handler may throw a Refusal. */
   setRoute(route: string, handler: RouteHandler) {
     this.routes[route] = handler;
+  }
+
+  setRoutes(routes: Record<string, RouteHandler>) {
+    Object.assign(this.routes, routes);
   }
 
   private dispatchRequest(

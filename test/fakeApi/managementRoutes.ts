@@ -1,4 +1,5 @@
-import type { Site, WelfareOffice } from '@/domain/organisation';
+import type { WelfareOffice } from '@/domain/organisation';
+import type { Site } from '@/domain/sites';
 import type { MemberDetail, TeamMember } from '@/domain/team';
 
 import type { FakeApi } from '.';
@@ -143,10 +144,5 @@ function buildOrganisationRoutes({
 }
 
 export function addManagementRoutes(api: FakeApi, data: ManagementData = {}) {
-  for (const [route, handler] of Object.entries({
-    ...buildTeamRoutes(api, data),
-    ...buildOrganisationRoutes(data),
-  })) {
-    api.setRoute(route, handler);
-  }
+  api.setRoutes({ ...buildTeamRoutes(api, data), ...buildOrganisationRoutes(data) });
 }

@@ -1,4 +1,5 @@
-import type { Organisation, Site, WelfareOffice } from '@/domain/organisation';
+import type { Organisation, WelfareOffice } from '@/domain/organisation';
+import type { Site } from '@/domain/sites';
 import type { Schemas } from '@/domain/types';
 
 import type { ApiClient } from '../client';

@@ -5,7 +5,7 @@ import { v4 as generateUuid } from 'uuid';
 const { fs } = BlobUtil;
 const ROOT_DIRECTORY = `${fs.dirs.CacheDir}/plaintext`;
 
-export type TemporaryFile = { deleteFile: () => Promise<void>; path: string; uri: string };
+type TemporaryFile = { deleteFile: () => Promise<void>; path: string; uri: string };
 
 /** Never rejects: path may not exist, and the next start deletes whatever remains. */
 function deletePath(path: string): Promise<void> {

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { LocalAppointment } from '@/domain/types';
 
 import { sortByStart } from '@/domain/appointments';
-import { upsertById } from '@/sync/merge';
+import { upsertById } from '@/domain/collections';
 import { selectQueuedAppointments } from '@/sync/overlay';
 
 import { useOutboxItems } from '../sync/useOutboxItems';

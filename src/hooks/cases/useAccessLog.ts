@@ -1,8 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Schemas } from '@/domain/types';
-
+import { CURSOR_PAGING, listPageItems } from '@/data/paging';
 import { queryKeys } from '@/data/queryKeys';
 import { fetchAccessLogPage } from '@/data/services/cases';
 import { type AccessDay, groupAccesses, splitByDay } from '@/domain/accessLog';
@@ -14,15 +13,10 @@ type AccessLog = { days: AccessDay[]; query: UseInfiniteQueryResult };
 export function useAccessLog(caseId: string, includeSync: boolean): AccessLog {
   const { api } = useUserSession();
   const query = useInfiniteQuery({
-    getNextPageParam: (page: Schemas['AccessLogPage']) => page.nextCursor,
-    initialPageParam: null as null | string,
+    ...CURSOR_PAGING,
     queryFn: ({ pageParam }) => fetchAccessLogPage(api, caseId, { cursor: pageParam, includeSync }),
     queryKey: queryKeys.case(caseId, 'accessLog', includeSync),
   });
-  const pages = query.data?.pages;
-  const days = useMemo(
-    () => splitByDay(groupAccesses(pages?.flatMap((page) => page.items) ?? [])),
-    [pages],
-  );
+  const days = useMemo(() => splitByDay(groupAccesses(listPageItems(query.data))), [query.data]);
   return { days, query };
 }

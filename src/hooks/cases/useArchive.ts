@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 
 import type { Schemas } from '@/domain/types';
 
+import { CURSOR_PAGING, listPageItems } from '@/data/paging';
 import { queryKeys } from '@/data/queryKeys';
 import { searchArchive } from '@/data/services/cases';
-import { MAX_NAME_LENGTH } from '@/domain/caseForm';
-import { cleanText } from '@/domain/text';
+import { cleanText, MAX_NAME_LENGTH } from '@/domain/text';
 
 import { useUserSession } from '../session/useSession';
 
@@ -29,14 +29,13 @@ export function useArchive(searchText: string): Archive {
   }, [searchText]);
 
   const query = useInfiniteQuery({
-    getNextPageParam: (page: Schemas['ArchivedCasePage']) => page.nextCursor,
-    initialPageParam: null as null | string,
+    ...CURSOR_PAGING,
     meta: { persist: search === '' },
     queryFn: ({ pageParam }) => searchArchive(api, { cursor: pageParam, search }),
     queryKey: queryKeys.caseLists('archive', search),
   });
   return {
-    cases: query.data?.pages.flatMap((page) => page.items) ?? [],
+    cases: listPageItems(query.data),
     isFiltered: search !== '',
     query,
   };

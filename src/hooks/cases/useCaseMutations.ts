@@ -7,7 +7,7 @@ import type { CaseFile, Snapshot } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
 import { patchGoal, postCase, postStatusChange, putCase } from '@/data/services/cases';
-import { upsertById } from '@/sync/merge';
+import { upsertById } from '@/domain/collections';
 import { updateSnapshot } from '@/sync/snapshot';
 
 import { useUserSession } from '../session/useSession';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Coordinates } from '@/device/types';
+import type { Coordinates } from '@/domain/coordinates';
 
 import { useDevice } from '@/context/device';
 

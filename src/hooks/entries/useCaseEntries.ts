@@ -1,12 +1,13 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Entry, LocalEntry } from '@/domain/types';
+import type { LocalEntry } from '@/domain/types';
 
+import { CURSOR_PAGING, listPageItems } from '@/data/paging';
 import { queryKeys } from '@/data/queryKeys';
 import { fetchEntryPage } from '@/data/services/entries';
+import { upsertById } from '@/domain/collections';
 import { sortNewestFirst } from '@/domain/entries';
-import { upsertById } from '@/sync/merge';
 import { selectQueuedEntries } from '@/sync/overlay';
 
 import { useUserSession } from '../session/useSession';
@@ -21,15 +22,13 @@ export function useCaseEntries(caseId: string, goalId?: string): CaseEntries {
   const { entries: recentEntries } = useWorkingSet();
   const outboxItems = useOutboxItems();
   const query = useInfiniteQuery({
-    getNextPageParam: (page: { items: Entry[]; nextCursor: null | string }) => page.nextCursor,
-    initialPageParam: null as null | string,
+    ...CURSOR_PAGING,
     queryFn: ({ pageParam }) => fetchEntryPage(api, caseId, { cursor: pageParam, goalId }),
     queryKey: queryKeys.case(caseId, 'entries', goalId ?? 'all'),
   });
 
-  const pages = query.data?.pages;
   const entries = useMemo(() => {
-    const pagedEntries = pages?.flatMap((page) => page.items) ?? [];
+    const pagedEntries = listPageItems(query.data);
     // Ascending by version, so that the newer copy of an entry replaces the older one.
     const knownEntries = [...pagedEntries, ...recentEntries].sort((a, b) => a.version - b.version);
     return sortNewestFirst(
@@ -38,7 +37,7 @@ export function useCaseEntries(caseId: string, goalId?: string): CaseEntries {
           entry.caseId === caseId && !entry.deleted && (!goalId || entry.goalId === goalId),
       ),
     );
-  }, [caseId, goalId, outboxItems, pages, recentEntries]);
+  }, [caseId, goalId, outboxItems, query.data, recentEntries]);
 
   return { entries, query };
 }

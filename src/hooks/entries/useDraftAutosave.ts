@@ -12,7 +12,7 @@ import { useUserSession } from '../session/useSession';
 
 const AUTOSAVE_DELAY_MS = 300;
 
-export type DraftStatus = 'failed' | 'none' | 'saved';
+type DraftStatus = 'failed' | 'none' | 'saved';
 
 type DraftAutosave = { deleteDraft: () => void; status: DraftStatus };
 

@@ -2,10 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { LocalEntry, Schemas } from '@/domain/types';
 
+import { listPageItems } from '@/data/paging';
 import { queryKeys } from '@/data/queryKeys';
 import { fetchEntryHistory } from '@/data/services/entries';
 import { getErrorStatus } from '@/domain/errors';
-import { ENTRY_PAGES_FILTER, type EntryPages } from '@/sync/entryPages';
+import { ENTRY_PAGES_FILTER, type EntryPages } from '@/sync/entryCache';
 import { selectEntryItems } from '@/sync/entryQueue';
 import { selectQueuedEntries } from '@/sync/overlay';
 
@@ -36,7 +37,7 @@ export function useEntryDetail(caseId: string, entryId: string): EntryDetail {
 
   const pagedEntries = queryClient
     .getQueriesData<EntryPages>(ENTRY_PAGES_FILTER)
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+    .flatMap(([, data]) => listPageItems(data));
   // Of equal versions the first counts: the snapshot has the most recent lockReason.
   const [cachedEntry] = [
     ...recentEntries,

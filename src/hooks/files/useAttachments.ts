@@ -1,8 +1,8 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import type { Attachment } from '@/domain/attachments';
-import type { Schemas } from '@/domain/types';
 
+import { CURSOR_PAGING, listPageItems } from '@/data/paging';
 import { fetchAttachmentPage } from '@/data/services/attachments';
 import { buildAttachmentListKey } from '@/sync/attachmentCache';
 import { type AttachmentItem, isAttachmentItem } from '@/sync/attachmentQueue';
@@ -20,12 +20,11 @@ type Attachments = {
 export function useAttachments(caseId: string, entryId?: string): Attachments {
   const { api } = useUserSession();
   const query = useInfiniteQuery({
-    getNextPageParam: (page: Schemas['AttachmentPage']) => page.nextCursor,
-    initialPageParam: null as null | string,
+    ...CURSOR_PAGING,
     queryFn: ({ pageParam }) => fetchAttachmentPage(api, caseId, { cursor: pageParam, entryId }),
     queryKey: buildAttachmentListKey(caseId, entryId),
   });
-  const uploadedAttachments = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const uploadedAttachments = listPageItems(query.data);
   // After a lost response, an attachment is both on the server and in the outbox.
   const uploadedIds = new Set(uploadedAttachments.map(({ id }) => id));
   const queuedItems = useOutboxItems()

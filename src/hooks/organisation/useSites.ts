@@ -1,11 +1,11 @@
 import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Site } from '@/domain/organisation';
+import type { Site } from '@/domain/sites';
 import type { Schemas } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
 import { fetchSites, removeSite, replaceSiteToken, saveSite } from '@/data/services/organisation';
-import { upsertById } from '@/sync/merge';
+import { upsertById } from '@/domain/collections';
 
 import { useUserSession } from '../session/useSession';
 import { type ManagementMutation, useManagementMutation } from './useManagementMutation';

@@ -5,7 +5,7 @@ import type { Schemas } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
 import { fetchWelfareOffices, saveWelfareOffice } from '@/data/services/organisation';
-import { upsertById } from '@/sync/merge';
+import { upsertById } from '@/domain/collections';
 
 import { useUserSession } from '../session/useSession';
 import { type ManagementMutation, useManagementMutation } from './useManagementMutation';

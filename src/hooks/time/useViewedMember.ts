@@ -1,3 +1,5 @@
+import { canManageRole } from '@/domain/team';
+
 import { useWorkingSet } from '../sync/useWorkingSet';
 
 type ViewedMember = {
@@ -17,7 +19,7 @@ export function useViewedMember(userId: string | undefined): ViewedMember {
   }
   const member = membersById.get(userId);
   return {
-    canEdit: member?.role === 'admin' ? user.role === 'admin' : isManager,
+    canEdit: isManager && (!member || canManageRole(user.role, member.role)),
     id: userId,
     otherId: userId,
     otherName: member?.displayName,

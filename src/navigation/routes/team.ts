@@ -1,4 +1,4 @@
-import type { Site } from '@/domain/organisation';
+import type { Site } from '@/domain/sites';
 import type { SignInCode } from '@/domain/team';
 
 import { InviteScreen } from '@/screens/Invite';

@@ -6,7 +6,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Coordinates } from '@/device/types';
+import type { Coordinates } from '@/domain/coordinates';
 import type { EntryFormValues } from '@/domain/entryForm';
 
 import { metrics, textVariants } from '@/assets/theme';

@@ -12,7 +12,7 @@ import { Typography } from '@/components/atoms';
 import { CardList, CommandRow, Notice, StackHeader, StatePanel } from '@/components/molecules';
 import { announceSuccess, QrCodeCard, QueryFallback } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
-import { formatPosition } from '@/domain/organisation';
+import { formatPosition } from '@/domain/coordinates';
 import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useRemoveSite, useReplaceSiteToken, useSites } from '@/hooks/organisation/useSites';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';

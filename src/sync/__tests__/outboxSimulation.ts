@@ -9,7 +9,7 @@ import { getBaseVersion } from '../unsentChanges';
 /** Each way, so that other commands happen before and after the server commits a request. */
 export const LATENCY_MS = 100;
 
-export type SavedChange = {
+type SavedChange = {
   authorId: string;
   entryId: string;
   isDeletion: boolean;

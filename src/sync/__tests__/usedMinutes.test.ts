@@ -1,7 +1,8 @@
 import type { Snapshot } from '@/domain/types';
 
 import { calculateMonthUsage } from '@/domain/caseHours';
-import { buildCase, buildEntry } from '@test/factories';
+import { buildCase, buildEntry, CASE_ID } from '@test/factories';
+import { startHeadlessApp } from '@test/headlessApp';
 
 import { mergeEntries } from '../merge';
 
@@ -18,4 +19,27 @@ it('counts an entry that runs past the end of March entirely in March', () => {
 
   expect(calculateMonthUsage(caseFile, '2027-03-31').usedMinutes).toBe(90);
   expect(calculateMonthUsage(caseFile, '2027-04-01').usedMinutes).toBe(0);
+});
+
+describe('used minutes with queued items', () => {
+  it('count a new entry once after it was edited', async () => {
+    const app = await startHeadlessApp();
+
+    app.editEntry(app.saveEntry({ durationMinutes: 45 }), { durationMinutes: 60 });
+
+    expect(app.getWorkingSet().casesById.get(CASE_ID).usedMinutesByMonth).toEqual({
+      '2027-01': 60,
+    });
+  });
+
+  it('do not count an edited entry from outside the snapshot twice', async () => {
+    const entry = buildEntry({ date: '2026-10-05', durationMinutes: 45 });
+    const app = await startHeadlessApp({ entries: [entry] });
+
+    app.editEntry(entry, { text: 'Edited' });
+
+    expect(app.getWorkingSet().casesById.get(CASE_ID).usedMinutesByMonth).toEqual({
+      '2026-10': 45,
+    });
+  });
 });

@@ -2,11 +2,12 @@ import type { Appointment, Schemas } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
 import { putAppointment } from '@/data/services/appointments';
+import { upsertById } from '@/domain/collections';
 
 import type { OutboxItem } from '../outbox';
 import type { OperationHandler } from './types';
 
-import { mergeAppointments, upsertById } from '../merge';
+import { mergeAppointments } from '../merge';
 import { updateSnapshot } from '../snapshot';
 
 /** Plans, moves or cancels an appointment. `appointment` is the expected result. */

@@ -2,7 +2,7 @@ import { postOfflineView } from '@/data/services/sync';
 
 import type { OperationHandler } from './types';
 
-/** Reports a case that was opened from the cache to the access log. */
+/** Reports to the access log that the user opened a case. */
 export type CaseViewOperation = { at: string; caseId: string; id: string; kind: 'caseView' };
 
 export const caseViewHandler: OperationHandler<CaseViewOperation> = {

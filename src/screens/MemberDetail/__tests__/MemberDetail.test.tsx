@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickDateTime, pressButton, type User } from '@test/actions';
+import { fillFields, pickDateTime, pressButton, type User } from '@test/actions';
 import { ADMIN, CASE_ID, MANAGER, WORKER } from '@test/factories';
 import { SIGN_IN_CODE } from '@test/fakeApi/managementRoutes';
 import { Refusal } from '@test/fakeApi/request';
-import { fillFields, renderTeam } from '@test/renderTeam';
+import { renderTeam } from '@test/renderTeam';
 
 const FULL_TIME_TARGET = {
   id: 'target',

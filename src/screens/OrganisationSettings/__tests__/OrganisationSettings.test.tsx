@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
+import { fillFields, pressButton } from '@test/actions';
 import { Refusal } from '@test/fakeApi/request';
-import { fillFields, renderSettings } from '@test/renderTeam';
+import { renderSettings } from '@test/renderTeam';
 
 it('changes the state after it names the effect on time accounts', async () => {
   const { user } = await renderSettings();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { pressButton } from '@test/actions';
-import { fillFields, renderSettings } from '@test/renderTeam';
+import { fillFields, pressButton } from '@test/actions';
+import { renderSettings } from '@test/renderTeam';
 
 const SITE = {
   id: 'site',

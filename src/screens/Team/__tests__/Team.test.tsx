@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { inspect } from 'node:util';
 
-import { pressButton, type User } from '@test/actions';
+import { fillFields, pressButton, type User } from '@test/actions';
 import { ADMIN, MANAGER, OTHER_WORKER, WORKER } from '@test/factories';
 import { SIGN_IN_CODE } from '@test/fakeApi/managementRoutes';
 import { runAndSettle } from '@test/renderApp';
-import { fillFields, renderTeam } from '@test/renderTeam';
+import { renderTeam } from '@test/renderTeam';
 
 async function submitInvite(user: User, weeklyHours = '') {
   await pressButton(user, 'Invite');

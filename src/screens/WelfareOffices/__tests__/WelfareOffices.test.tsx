@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '@test/actions';
-import { fillFields, renderSettings, renderTeam } from '@test/renderTeam';
+import { fillFields, openTab, pressButton } from '@test/actions';
+import { renderSettings, renderTeam } from '@test/renderTeam';
 
 const OFFICE = { address: null, email: null, id: 'office', name: 'Jugendamt Nord' };
 
