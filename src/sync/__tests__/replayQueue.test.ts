@@ -3,6 +3,7 @@ import { Refusal } from '@test/fakeApi/request';
 import { advanceClock, startHeadlessApp } from '@test/headlessApp';
 
 import { enqueueAppointments } from '../appointmentBatch';
+import { clockEventHandler } from '../operations/clockEvent';
 
 function listServerTexts({ api }) {
   return api.database.revisions.map(({ text }) => text);
@@ -117,11 +118,12 @@ describe('a transient error', () => {
 
   it('lets independent items pass an item whose handler keeps throwing', async () => {
     const app = await startHeadlessApp();
-    // The handler throws a TypeError for an operation without an event.
-    app.session.outbox.enqueue({ event: undefined, kind: 'clockEvent' });
+    const sendSpy = jest.spyOn(clockEventHandler, 'send').mockRejectedValue(new TypeError('defect'));
+    app.session.outbox.enqueue({ kind: 'clockEvent' });
     app.saveEntry({ text: 'Independent' });
 
     await advanceClock(15_000);
+    sendSpy.mockRestore();
 
     expect(listServerTexts(app)).toEqual(['Independent']);
     expect(app.getUnsentChanges()).toMatchObject([
