@@ -1,4 +1,5 @@
 import { createContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useRequiredContext } from './requiredContext';
 
@@ -24,4 +25,17 @@ export function useOverlays(): OverlayApi {
 
 export function useConfirm(): OverlayApi['confirm'] {
   return useOverlays().confirm;
+}
+
+/** Returns a function that asks whether to discard a form's unsaved input. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+      message: t('common.discardChangesMessage'),
+      title: t('common.discardChangesTitle'),
+    });
 }

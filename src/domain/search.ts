@@ -14,13 +14,13 @@ function removeAccents(text: string): string {
 }
 
 /** Returns text in both accent-free spellings, so that `muller` and `mueller` find Müller. */
-export function buildSearchKey(text: string): string {
+function buildSearchKey(text: string): string {
   const expandedText = replaceLetters(text.toLowerCase().normalize('NFC'), UMLAUT_SPELLINGS);
   return removeAccents(`${text} ${expandedText}`);
 }
 
 /** Returns a predicate that accepts a search key containing every word of query. */
-export function buildSearchPredicate(query: string): (searchKey: string) => boolean {
+function buildSearchPredicate(query: string): (searchKey: string) => boolean {
   const spellingsByWord = query.split(/\s+/).map((word) => buildSearchKey(word).split(' '));
   return (searchKey) =>
     spellingsByWord.every((spellings) =>

@@ -1,13 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@/context/overlay';
+import { useConfirmDiscard } from '@/context/overlay';
 
 /** Asks before a form with unsaved input is left. Call the returned function after saving. */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
@@ -16,12 +14,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       navigation.dispatch(action);
       return;
     }
-    void confirm({
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-      message: t('common.discardChangesMessage'),
-      title: t('common.discardChangesTitle'),
-    }).then((isConfirmed) => {
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) {
         navigation.dispatch(action);
       }

@@ -4,6 +4,7 @@ export * from './BalanceText';
 export * from './CardList';
 export * from './CardSegment';
 export * from './CommandRow';
+export * from './ConfidentialPill';
 export * from './DateTimeField';
 export * from './DisclosureRow';
 export * from './DurationStepper';

@@ -1,11 +1,11 @@
 import type { EntryDraft } from '@/domain/entryForm';
 import type { UnsentChange } from '@/sync/unsentChanges';
 
-import { announceError } from '@/components/organisms';
 import { useDevice } from '@/context/device';
 import { discardChange, keepLocalVersion, retryChange } from '@/sync/resolution';
 
 import { useUserSession } from '../session/useSession';
+import { attemptWrite } from './attemptWrite';
 
 /** Each action returns whether it was stored, and tells the user if it was not. */
 type ChangeActions = {
@@ -14,16 +14,6 @@ type ChangeActions = {
   replaceWithDraft: (change: UnsentChange, draft: EntryDraft) => boolean;
   retryChange: (change: UnsentChange) => boolean;
 };
-
-function attemptWrite(write: () => void): boolean {
-  try {
-    write();
-    return true;
-  } catch {
-    announceError('storage_full');
-    return false;
-  }
-}
 
 export function useChangeActions(): ChangeActions {
   const device = useDevice();

@@ -8,6 +8,7 @@ import {
 } from '@/sync/clockQueue';
 
 import { useUserSession } from '../session/useSession';
+import { attemptWrite } from '../sync/attemptWrite';
 import { useOutboxItems } from '../sync/useOutboxItems';
 import { useWorkingSet } from '../sync/useWorkingSet';
 
@@ -27,6 +28,6 @@ export function useRefusedClockEvents(): RefusedClockEvent[] {
     discardEvent: () => discardClockItem(outbox, item),
     item,
     recordedSession: buildRecordedSession(clock, items, item.operation.workSessionId),
-    retryEvent: () => outbox.retryItem(item),
+    retryEvent: () => attemptWrite(() => outbox.retryItem(item)),
   }));
 }

@@ -7,12 +7,11 @@ import type { Absence } from '@/domain/absences';
 
 import { IconButton, IconTile } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { announceError, announceSuccess } from '@/components/organisms';
-import { useConfirm } from '@/context/overlay';
+import { announceSuccess } from '@/components/organisms';
 import { countDaysBetween } from '@/domain/calendar';
-import { getErrorCode } from '@/domain/errors';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRemoveAbsence } from '@/hooks/time/useAbsences';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { describeAbsence } from '@/i18n/timeFormat';
 
 import { ABSENCE_ICONS } from './absenceIcons';
@@ -21,28 +20,25 @@ type Props = { absence: Absence; canRemove: boolean };
 
 export function AbsenceRow({ absence, canRemove }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmedAction();
   const isConnected = useIsConnected();
   const removal = useRemoveAbsence();
   const description = describeAbsence(absence);
   const dayCount = countDaysBetween(absence.from, absence.to) + 1;
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-      message: t('time.absences.removeMessage', description),
-      title: t('time.absences.removeTitle'),
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await removal.mutateAsync(absence);
-      announceSuccess(t('time.absences.removed'));
-    } catch (error) {
-      announceError(getErrorCode(error));
-    }
+  function confirmRemoval(): void {
+    confirmAction(
+      {
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+        message: t('time.absences.removeMessage', description),
+        title: t('time.absences.removeTitle'),
+      },
+      async () => {
+        await removal.mutateAsync(absence);
+        announceSuccess(t('time.absences.removed'));
+      },
+    );
   }
 
   return (
@@ -57,7 +53,7 @@ export function AbsenceRow({ absence, canRemove }: Props): ReactNode {
             icon={Trash}
             label={t('time.absences.remove', description)}
             loading={removal.isPending}
-            onPress={() => void confirmRemoval()}
+            onPress={confirmRemoval}
             variant="row"
           />
         )

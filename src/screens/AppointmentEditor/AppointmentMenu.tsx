@@ -10,10 +10,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalAppointment } from '@/domain/types';
 
-import { ActionSheet, announceError, announceSuccess } from '@/components/organisms';
+import { ActionSheet, announceSuccess } from '@/components/organisms';
 import { useConfirm } from '@/context/overlay';
 import { getCurrentDate, toLocalDate } from '@/domain/calendar';
 import { useSaveAppointments } from '@/hooks/appointments/useSaveAppointments';
+import { attemptWrite } from '@/hooks/sync/attemptWrite';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { formatInstant } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -31,13 +32,10 @@ export function AppointmentMenu({ appointment, onClose }: Props): ReactNode {
   const canCancel = caseFile !== undefined && !appointment.cancellation;
 
   function saveCancellation(cancellation: Cancellation | null): void {
-    try {
-      saveAppointments([{ ...appointment, cancellation }]);
+    if (attemptWrite(() => saveAppointments([{ ...appointment, cancellation }]))) {
       announceSuccess(
         t(cancellation ? `appointments.${cancellation}.done` : 'appointments.restored'),
       );
-    } catch {
-      announceError('storage_full');
     }
   }
 

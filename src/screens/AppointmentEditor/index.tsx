@@ -70,7 +70,7 @@ export function AppointmentEditorScreen({
     mode: 'onChange',
     resolver: zodResolver(appointmentFormSchema),
   });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const markSaved = useDiscardGuard(form.formState.isDirty);
   const saveAppointments = useSaveAppointments();
   const [isStorageFull, setIsStorageFull] = useState(false);
   // A second tap can arrive while the screen is still sliding out.
@@ -93,7 +93,7 @@ export function AppointmentEditorScreen({
       return;
     }
     isSavedRef.current = true;
-    releaseGuard();
+    markSaved();
     announceSuccess(
       t('appointments.saved', {
         count: appointments.length,

@@ -12,13 +12,13 @@ import { Image, StyleSheet } from 'react-native';
 import { metrics } from '@/assets/theme';
 import { Button, Row } from '@/components/atoms';
 import { CardList, FormTextField, Notice, Sheet } from '@/components/molecules';
-import { announceError } from '@/components/organisms';
+import { announceFailure } from '@/components/organisms';
 import { useConfirm } from '@/context/overlay';
 import { useTheme } from '@/context/theme';
 import { captionFormSchema } from '@/domain/attachments';
-import { getErrorCode } from '@/domain/errors';
 import { useQueuedPhotoUri } from '@/hooks/files/useFileContent';
 import { useQueuedAttachment } from '@/hooks/files/useQueuedAttachment';
+import { attemptWrite } from '@/hooks/sync/attemptWrite';
 import { translateError } from '@/i18n/errors';
 import { type AttachmentItem, isUnconfirmed } from '@/sync/attachmentQueue';
 
@@ -76,11 +76,8 @@ export function QueuedSheet({ item, onClose }: Props): ReactNode {
   const { discardItem, sendItem, shareItem, uploadPercent } = useQueuedAttachment(item);
 
   function sendFile(caption: string): void {
-    try {
-      sendItem(caption);
+    if (attemptWrite(() => sendItem(caption))) {
       onClose();
-    } catch {
-      announceError('storage_full');
     }
   }
 
@@ -124,9 +121,7 @@ export function QueuedSheet({ item, onClose }: Props): ReactNode {
           grow
           icon={Share}
           label={t('common.share')}
-          onPress={() =>
-            void shareItem().catch((error: unknown) => announceError(getErrorCode(error)))
-          }
+          onPress={() => void shareItem().catch(announceFailure)}
           variant="soft"
         />
         <Button

@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -8,21 +7,21 @@ import { StyleSheet } from 'react-native';
 
 import type { Attachment } from '@/domain/attachments';
 
-import { IconButton, Pill, Row, Touchable, Typography } from '@/components/atoms';
+import { IconButton, Row, Touchable, Typography } from '@/components/atoms';
+import { ConfidentialPill } from '@/components/molecules';
 import {
   ActionSheet,
-  announceError,
+  announceFailure,
   announceSuccess,
   type SheetAction,
 } from '@/components/organisms';
-import { useConfirm } from '@/context/overlay';
 import { toLocalDate } from '@/domain/calendar';
-import { getErrorCode } from '@/domain/errors';
 import { useThumbnailUri } from '@/hooks/files/useFileContent';
 import { useRemoveAttachment } from '@/hooks/files/useRemoveAttachment';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatRelativeDate } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
@@ -31,14 +30,10 @@ import { FileSummary } from './FileSummary';
 
 type Props = { attachment: Attachment; readOnly: boolean };
 
-function reportError(error: unknown): void {
-  announceError(getErrorCode(error));
-}
-
 export function UploadedRow({ attachment, readOnly }: Props): ReactNode {
   const { caseId, contentType, fileKey, fileName, uploadedById } = attachment;
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmedAction();
   const navigation = useStackNavigation();
   const { isManager, membersById, user } = useWorkingSet();
   const thumbnailUri = useThumbnailUri(caseId, attachment.thumbnailFileKey);
@@ -48,17 +43,19 @@ export function UploadedRow({ attachment, readOnly }: Props): ReactNode {
   const hint = useIsConnected() ? undefined : t('common.needsConnection');
   const title = getFileTitle(attachment);
 
-  async function removeAttachment(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-      message: t('files.removeMessage', { title }),
-      title: t('files.removeTitle'),
-    });
-    if (isConfirmed) {
-      await removal.mutateAsync(attachment);
-      announceSuccess(t('files.removed'));
-    }
+  function confirmRemoval(): void {
+    confirmAction(
+      {
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+        message: t('files.removeMessage', { title }),
+        title: t('files.removeTitle'),
+      },
+      async () => {
+        await removal.mutateAsync(attachment);
+        announceSuccess(t('files.removed'));
+      },
+    );
   }
 
   const actions: SheetAction[] = [
@@ -69,7 +66,7 @@ export function UploadedRow({ attachment, readOnly }: Props): ReactNode {
       onPress: () =>
         sharing.mutate(
           { contentType, fileName, path: `/files/${fileKey}` },
-          { onError: reportError },
+          { onError: announceFailure },
         ),
     },
   ];
@@ -79,7 +76,7 @@ export function UploadedRow({ attachment, readOnly }: Props): ReactNode {
       icon: Trash,
       isDestructive: true,
       label: t('common.remove'),
-      onPress: () => void removeAttachment().catch(reportError),
+      onPress: confirmRemoval,
     });
   }
 
@@ -102,7 +99,7 @@ export function UploadedRow({ attachment, readOnly }: Props): ReactNode {
           </Typography>
           {attachment.confidential && (
             <Row>
-              <Pill icon={Lock} label={t('entries.confidential')} tone="danger" />
+              <ConfidentialPill />
             </Row>
           )}
         </FileSummary>

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms';
-import { announceError, announceSuccess } from '@/components/organisms';
+import { announceError, announceFailure, announceSuccess } from '@/components/organisms';
 import { useConfirm } from '@/context/overlay';
 import { type BillingLine, selectReviewedLines, sumAmountCents } from '@/domain/billing';
-import { getErrorCode } from '@/domain/errors';
 import { useCreateInvoices, useReloadLines } from '@/hooks/billing/useBillingLines';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { formatDate, formatMoney } from '@/i18n/format';
@@ -69,9 +68,7 @@ export function CreateInvoicesButton({ disabled, month, onCreated, variant }: Pr
       disabled={!isConnected || disabled}
       label={t('billing.create.action')}
       loading={reloadLines.isPending || createInvoices.isPending}
-      onPress={() =>
-        void invoiceReviewedLines().catch((error: unknown) => announceError(getErrorCode(error)))
-      }
+      onPress={() => void invoiceReviewedLines().catch(announceFailure)}
       variant={variant}
     />
   );

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BillingLine } from '@/domain/billing';
 
 import { Row, Toggle, Typography } from '@/components/atoms';
-import { announceError } from '@/components/organisms';
-import { getErrorCode } from '@/domain/errors';
+import { announceFailure } from '@/components/organisms';
 import { useReviewLine } from '@/hooks/billing/useBillingLines';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 
@@ -19,9 +18,7 @@ export function ReviewToggle({ line }: Props): ReactNode {
 
   function setReviewed(reviewed: boolean): void {
     // Unlike a callback of `mutate`, the promise reports a refusal after the row has unmounted.
-    reviewLine
-      .mutateAsync({ ...line, reviewed })
-      .catch((error: unknown) => announceError(getErrorCode(error)));
+    reviewLine.mutateAsync({ ...line, reviewed }).catch(announceFailure);
   }
 
   return (

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms';
 import { MonthSwitcher, SegmentedControl, TabHeader } from '@/components/molecules';
-import { announceError } from '@/components/organisms';
-import { addMonths, getCurrentDate, toMonth } from '@/domain/calendar';
-import { getErrorCode } from '@/domain/errors';
+import { announceFailure } from '@/components/organisms';
+import { addMonths, getCurrentMonth } from '@/domain/calendar';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 
@@ -18,7 +17,7 @@ export function BillingScreen(): ReactNode {
   const isConnected = useIsConnected();
   const shareDownload = useShareDownload();
   // A month is billed after it has ended.
-  const [month, setMonth] = useState(() => addMonths(toMonth(getCurrentDate()), -1));
+  const [month, setMonth] = useState(() => addMonths(getCurrentMonth(), -1));
   const [view, setView] = useState<'invoices' | 'lines'>('lines');
 
   function exportMonth(): void {
@@ -28,7 +27,7 @@ export function BillingScreen(): ReactNode {
         fileName: `Abrechnung-${month}.csv`,
         path: `/billing/${month}/export`,
       },
-      { onError: (error) => announceError(getErrorCode(error)) },
+      { onError: announceFailure },
     );
   }
 

@@ -29,7 +29,7 @@ export function useCaseSubmission(
 ): CaseSubmission {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const markAsSaved = useDiscardGuard(isDirty);
+  const markSaved = useDiscardGuard(isDirty);
   const [caseId] = useState(() => initialCase?.id ?? generateUuid());
   const [baseCase, setBaseCase] = useState(initialCase);
   // A new case can only conflict after a lost response. Its base is then the first request.
@@ -37,7 +37,7 @@ export function useCaseSubmission(
   const mutation = useSaveCase(caseId, baseCase?.version);
 
   function leaveEditor(): void {
-    markAsSaved();
+    markSaved();
     announceSuccess(t('cases.editor.saved'));
     if (initialCase) {
       navigation.goBack();

@@ -2,6 +2,7 @@ import type { DetailField } from '@/domain/entryDiff';
 import type { Entry } from '@/domain/types';
 import type { WorkingSet } from '@/sync/overlay';
 
+import { formatPosition } from '@/domain/coordinates';
 import { i18n } from '@/i18n';
 import { formatDate, formatInstant } from '@/i18n/format';
 
@@ -22,8 +23,7 @@ const FORMATTERS: Record<DetailField, (entry: Entry, workingSet: WorkingSet) => 
     const goal = casesById.get(caseId)?.goals.find(({ id }) => id === goalId);
     return goal ? goal.text : goalId && i18n.t('sync.conflict.linked');
   },
-  location: ({ lat, lng }) =>
-    lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+  location: ({ lat, lng }) => (lat === null || lng === null ? null : formatPosition({ lat, lng })),
   place: ({ place }) => place,
   startTime: ({ startTime }) => startTime,
 };

@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { Button, Card, Divider, IconButton, Row, Typography } from '@/components/atoms';
 import { EntryText, StackHeader, SyncPill } from '@/components/molecules';
-import { announceError, announceSuccess, QueryFallback } from '@/components/organisms';
+import { announceSuccess, QueryFallback } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { useConfirm } from '@/context/overlay';
 import { getReadOnlyReason } from '@/domain/entries';
@@ -17,6 +17,7 @@ import { useCaseFile } from '@/hooks/cases/useCaseFile';
 import { useLogCaseView } from '@/hooks/cases/useLogCaseView';
 import { useDeleteEntry } from '@/hooks/entries/useDeleteEntry';
 import { useEntryDetail } from '@/hooks/entries/useEntryDetail';
+import { attemptWrite } from '@/hooks/sync/attemptWrite';
 import { useRefresh } from '@/hooks/sync/useRefresh';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { formatDuration, formatInstant } from '@/i18n/format';
@@ -46,17 +47,10 @@ export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetai
       }),
       title: t('entries.deleteTitle'),
     });
-    if (!isConfirmed) {
-      return;
+    if (isConfirmed && attemptWrite(() => deleteEntry(target))) {
+      announceSuccess(t('entries.deleted'));
+      navigation.goBack();
     }
-    try {
-      deleteEntry(target);
-    } catch {
-      announceError('storage_full');
-      return;
-    }
-    announceSuccess(t('entries.deleted'));
-    navigation.goBack();
   }
 
   if (!entry) {

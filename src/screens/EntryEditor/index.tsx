@@ -39,7 +39,7 @@ export function EntryEditorScreen({ navigation, route }: ScreenProps<'EntryEdito
   });
   const autosave = useDraftAutosave(draft, form);
   // Leaving loses text only if the draft could not be stored.
-  const releaseGuard = useDiscardGuard(autosave.status === 'failed');
+  const markSaved = useDiscardGuard(autosave.status === 'failed');
   const discardDraft = useDiscardDraft();
   const saveEntry = useSaveEntry();
   const [isStorageFull, setIsStorageFull] = useState(false);
@@ -61,7 +61,7 @@ export function EntryEditorScreen({ navigation, route }: ScreenProps<'EntryEdito
     }
     isSavedRef.current = true;
     autosave.deleteDraft();
-    releaseGuard();
+    markSaved();
     const caseParams = { caseId: values.caseId, savedEntryId: draft.entryId };
     navigation.dispatch((state) => CommonActions.reset(buildStackAfterSave(state, caseParams)));
   }

@@ -7,10 +7,9 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { IconButton } from '@/components/atoms';
 import { StackHeader, StatePanel } from '@/components/molecules';
-import { announceError, QueryFallback } from '@/components/organisms';
+import { announceFailure, QueryFallback } from '@/components/organisms';
 import { ScreenFrame, ScrollScreen } from '@/components/templates';
 import { useDevice } from '@/context/device';
-import { getErrorCode } from '@/domain/errors';
 import { hasViewer, isPhotoType } from '@/domain/fileTypes';
 import { useFileContent } from '@/hooks/files/useFileContent';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
@@ -29,7 +28,7 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactNod
     if (!sharing.isPending) {
       sharing.mutate(
         { contentType, fileName, path: `/files/${fileKey}` },
-        { onError: (error) => announceError(getErrorCode(error)) },
+        { onError: announceFailure },
       );
     }
   }

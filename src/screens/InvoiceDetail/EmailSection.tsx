@@ -8,11 +8,9 @@ import type { Schemas } from '@/domain/types';
 
 import { Button, Card, Column, Typography } from '@/components/atoms';
 import { EmailStatusPill, Notice, SectionHeading } from '@/components/molecules';
-import { announceError } from '@/components/organisms';
-import { useConfirm } from '@/context/overlay';
-import { getErrorCode } from '@/domain/errors';
 import { useSendInvoiceEmail } from '@/hooks/billing/useInvoices';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { i18n } from '@/i18n';
 import { formatInstant } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -33,23 +31,25 @@ function describeDelivery({ failure, sentAt, status }: Schemas['InvoiceEmailResp
 
 function SendAction({ invoice }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmedAction();
   const navigation = useStackNavigation();
   const isConnected = useIsConnected();
   const sendEmail = useSendInvoiceEmail(invoice.id);
 
-  async function confirmSending(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: t('invoices.email.confirm'),
-      message: t('invoices.email.confirmMessage', {
-        invoice: formatInvoiceTitle(invoice),
-        recipient: invoice.welfareOfficeEmail,
-      }),
-      title: t('invoices.email.confirmTitle'),
-    });
-    if (isConfirmed) {
-      await sendEmail.mutateAsync();
-    }
+  function confirmSending(): void {
+    confirmAction(
+      {
+        confirmLabel: t('invoices.email.confirm'),
+        message: t('invoices.email.confirmMessage', {
+          invoice: formatInvoiceTitle(invoice),
+          recipient: invoice.welfareOfficeEmail,
+        }),
+        title: t('invoices.email.confirmTitle'),
+      },
+      async () => {
+        await sendEmail.mutateAsync();
+      },
+    );
   }
 
   return invoice.welfareOfficeEmail ? (
@@ -58,9 +58,7 @@ function SendAction({ invoice }: Props): ReactNode {
       icon={Mail}
       label={t(invoice.email ? 'invoices.email.sendAgain' : 'invoices.email.send')}
       loading={sendEmail.isPending}
-      onPress={() =>
-        void confirmSending().catch((error: unknown) => announceError(getErrorCode(error)))
-      }
+      onPress={confirmSending}
       variant="soft"
     />
   ) : (

@@ -7,34 +7,35 @@ import type { InvoiceDetail, Payment } from '@/domain/billing';
 
 import { Button, Pill } from '@/components/atoms';
 import { CardList, ListRow, SectionHeading } from '@/components/molecules';
-import { announceError, announceSuccess } from '@/components/organisms';
-import { useConfirm } from '@/context/overlay';
-import { getErrorCode } from '@/domain/errors';
+import { announceSuccess } from '@/components/organisms';
 import { useVoidPayment } from '@/hooks/billing/useInvoices';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatDate, formatMoney } from '@/i18n/format';
 
 type Props = { invoice: InvoiceDetail };
 
 function PaymentRow({ invoiceId, payment }: { invoiceId: string; payment: Payment }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirmedAction();
   const isConnected = useIsConnected();
   const voidPayment = useVoidPayment(invoiceId);
   const amount = formatMoney(payment.amountCents);
   const date = formatDate(payment.date);
 
-  async function confirmVoiding(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: t('invoices.payment.voidConfirm'),
-      isDestructive: true,
-      message: t('invoices.payment.voidMessage', { amount, date }),
-      title: t('invoices.payment.voidTitle'),
-    });
-    if (isConfirmed) {
-      await voidPayment.mutateAsync(payment.id);
-      announceSuccess(t('invoices.payment.voidSuccess'));
-    }
+  function confirmVoiding(): void {
+    confirmAction(
+      {
+        confirmLabel: t('invoices.payment.voidConfirm'),
+        isDestructive: true,
+        message: t('invoices.payment.voidMessage', { amount, date }),
+        title: t('invoices.payment.voidTitle'),
+      },
+      async () => {
+        await voidPayment.mutateAsync(payment.id);
+        announceSuccess(t('invoices.payment.voidSuccess'));
+      },
+    );
   }
 
   return (
@@ -47,9 +48,7 @@ function PaymentRow({ invoiceId, payment }: { invoiceId: string; payment: Paymen
             disabled={!isConnected}
             label={t('invoices.payment.void')}
             loading={voidPayment.isPending}
-            onPress={() =>
-              void confirmVoiding().catch((error: unknown) => announceError(getErrorCode(error)))
-            }
+            onPress={confirmVoiding}
             variant="text"
           />
         ) : (

@@ -5,9 +5,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/atoms';
-import { announceError } from '@/components/organisms';
+import { announceFailure } from '@/components/organisms';
 import { buildInvoiceFileName, type Invoice } from '@/domain/billing';
-import { getErrorCode } from '@/domain/errors';
+import { PDF_CONTENT_TYPE } from '@/domain/fileTypes';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
@@ -19,13 +19,10 @@ export function PdfActions({ fileKey, invoice }: Props): ReactNode {
   const navigation = useStackNavigation();
   const isConnected = useIsConnected();
   const shareDownload = useShareDownload();
-  const file = { contentType: 'application/pdf', fileName: buildInvoiceFileName(invoice) };
+  const file = { contentType: PDF_CONTENT_TYPE, fileName: buildInvoiceFileName(invoice) };
 
   function sharePdf(): void {
-    shareDownload.mutate(
-      { ...file, path: `/files/${fileKey}` },
-      { onError: (error) => announceError(getErrorCode(error)) },
-    );
+    shareDownload.mutate({ ...file, path: `/files/${fileKey}` }, { onError: announceFailure });
   }
 
   return (

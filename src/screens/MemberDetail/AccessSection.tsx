@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, CommandRow, SectionHeading } from '@/components/molecules';
 import { getMemberStatus, type MemberDetail, type SignInCode } from '@/domain/team';
-import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useReactivateMember, useReplaceSignInCode } from '@/hooks/team/useMember';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 import { DeactivationRow } from './DeactivationRow';

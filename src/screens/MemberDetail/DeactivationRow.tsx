@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/domain/types';
 
 import { CommandRow } from '@/components/molecules';
-import { announceError, announceSuccess } from '@/components/organisms';
-import { getErrorCode } from '@/domain/errors';
+import { announceFailure, announceSuccess } from '@/components/organisms';
 import { getMemberStatus, type MemberDetail } from '@/domain/team';
-import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useDeactivateMember, useLoadMemberVisits } from '@/hooks/team/useMember';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatInstant } from '@/i18n/format';
 
 type Props = { member: MemberDetail };
@@ -51,7 +50,7 @@ export function DeactivationRow({ member }: Props): ReactNode {
       loading={visitRequest.isPending || deactivation.isPending}
       onPress={() =>
         visitRequest.mutate(undefined, {
-          onError: (error) => announceError(getErrorCode(error)),
+          onError: announceFailure,
           onSuccess: confirmDeactivation,
         })
       }

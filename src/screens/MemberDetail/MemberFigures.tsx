@@ -10,7 +10,7 @@ import type { MemberDetail } from '@/domain/team';
 
 import { Card, Column, Row, Typography } from '@/components/atoms';
 import { CardList, CommandRow } from '@/components/molecules';
-import { getCurrentDate, toMonth } from '@/domain/calendar';
+import { getCurrentMonth } from '@/domain/calendar';
 import { useTeam } from '@/hooks/team/useTeam';
 import { useTimeAccount } from '@/hooks/time/useTimeAccount';
 import { formatBalance, formatDate, formatHours } from '@/i18n/format';
@@ -42,7 +42,7 @@ export function MemberFigures({ member }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const userId = member.id;
-  const month = toMonth(getCurrentDate());
+  const month = getCurrentMonth();
   const team = useTeam(month).data;
   const account = useTimeAccount(month, userId).data;
   const balanceMinutes = account?.accountBalanceMinutes ?? null;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CommandRow } from '@/components/molecules';
 import { announceSuccess, OptionSheet } from '@/components/organisms';
 import { type MemberDetail, type Role, ROLES, type SignInCode } from '@/domain/team';
-import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useChangeRole } from '@/hooks/team/useMember';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 type Props = {

@@ -7,8 +7,8 @@ import type { MemberDetail, WorkTarget } from '@/domain/team';
 
 import { Button, IconButton } from '@/components/atoms';
 import { CardList, CommandRow, ListRow, SectionHeading } from '@/components/molecules';
-import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useDeleteTarget } from '@/hooks/team/useMember';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatDate, formatHours } from '@/i18n/format';
 
 import { TargetSheet } from './TargetSheet';

@@ -15,7 +15,7 @@ import {
 } from '@/components/molecules';
 import { QueryFallback } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
-import { getCurrentDate, toMonth } from '@/domain/calendar';
+import { getCurrentMonth } from '@/domain/calendar';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRefresh } from '@/hooks/sync/useRefresh';
 import { useViewedMember } from '@/hooks/time/useViewedMember';
@@ -29,7 +29,7 @@ export function MyHoursScreen({ navigation, route }: ScreenProps<'MyHours'>): Re
   const { otherId, otherName } = useViewedMember(route.params.userId);
   const isConnected = useIsConnected();
   const refresh = useRefresh();
-  const [month, setMonth] = useState(() => toMonth(getCurrentDate()));
+  const [month, setMonth] = useState(getCurrentMonth);
   const { hours, query } = useWorkerHours(month, otherId);
   const entryAction = {
     icon: Plus,

@@ -11,8 +11,8 @@ import {
   FEDERAL_STATES,
   type Organisation,
 } from '@/domain/organisation';
-import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useUpdateOrganisation } from '@/hooks/organisation/useOrganisation';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { formatDuration } from '@/i18n/format';
 
 type Props = { organisation: Organisation };

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,7 +12,7 @@ import {
   Row,
   Typography,
 } from '@/components/atoms';
-import { Notice, SyncPill } from '@/components/molecules';
+import { ConfidentialPill, Notice, SyncPill } from '@/components/molecules';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 import { isUnconfirmed } from '@/sync/attachmentQueue';
@@ -58,9 +57,7 @@ export function ChangeCard({ change, refusedChanges }: Props): ReactNode {
         ) : (
           <SyncPill state={state} />
         )}
-        {entry?.confidential && (
-          <Pill icon={Lock} label={t('entries.confidential')} tone="danger" />
-        )}
+        {entry?.confidential && <ConfidentialPill />}
       </Row>
       {isFailed && <FailureReason errorCode={errorCode} />}
       {entry && (

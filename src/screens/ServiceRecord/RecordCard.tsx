@@ -5,8 +5,7 @@ import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, Decoration, IconTile, Row, Typography } from '@/components/atoms';
-import { announceError } from '@/components/organisms';
-import { getErrorCode } from '@/domain/errors';
+import { announceFailure } from '@/components/organisms';
 import { PDF_CONTENT_TYPE } from '@/domain/fileTypes';
 import { buildRecordFileName, type ServiceRecord } from '@/domain/serviceRecords';
 import { useShareDownload } from '@/hooks/files/useShareDownload';
@@ -23,10 +22,7 @@ export function RecordCard({ record }: Props): ReactNode {
   const file = { contentType: PDF_CONTENT_TYPE, fileName: buildRecordFileName(record) };
 
   function shareRecord(): void {
-    sharing.mutate(
-      { ...file, path: `/files/${pdfFileKey}` },
-      { onError: (error) => announceError(getErrorCode(error)) },
-    );
+    sharing.mutate({ ...file, path: `/files/${pdfFileKey}` }, { onError: announceFailure });
   }
 
   return (

@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { MonthSwitcher, StackHeader } from '@/components/molecules';
 import { QueryFallback } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
-import { getCurrentDate, toMonth } from '@/domain/calendar';
+import { getCurrentMonth } from '@/domain/calendar';
 import { useCaseFile } from '@/hooks/cases/useCaseFile';
 import { useServiceMonth } from '@/hooks/serviceRecords/useServiceMonth';
 import { useRefresh } from '@/hooks/sync/useRefresh';
@@ -20,7 +20,7 @@ export function ServiceRecordScreen({
 }: ScreenProps<'ServiceRecord'>): ReactNode {
   const { t } = useTranslation();
   const refresh = useRefresh();
-  const [month, setMonth] = useState(() => params.month ?? toMonth(getCurrentDate()));
+  const [month, setMonth] = useState(() => params.month ?? getCurrentMonth());
   const [signerName, setSignerName] = useState<string>();
   const caseMonth = { caseId: params.caseId, month };
   const { blockingEntries, query } = useServiceMonth(caseMonth);

@@ -13,10 +13,10 @@ import { CardList, CommandRow, Notice, StackHeader, StatePanel } from '@/compone
 import { announceSuccess, QrCodeCard, QueryFallback } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { formatPosition } from '@/domain/coordinates';
-import { useConfirmedAction } from '@/hooks/organisation/useConfirmedAction';
 import { useRemoveSite, useReplaceSiteToken, useSites } from '@/hooks/organisation/useSites';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRefresh } from '@/hooks/sync/useRefresh';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'>): ReactNode {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import {
 } from '@/components/molecules';
 import { QueryFallback } from '@/components/organisms';
 import { ListScreen } from '@/components/templates';
-import { getCurrentDate, toMonth } from '@/domain/calendar';
+import { getCurrentMonth } from '@/domain/calendar';
 import { buildTeamRows } from '@/domain/team';
 import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRefresh } from '@/hooks/sync/useRefresh';
@@ -34,7 +34,7 @@ export function TeamScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { sites, user } = useWorkingSet();
-  const [month, setMonth] = useState(() => toMonth(getCurrentDate()));
+  const [month, setMonth] = useState(getCurrentMonth);
   const query = useTeam(month);
   const isConnected = useIsConnected();
   const refresh = useRefresh();

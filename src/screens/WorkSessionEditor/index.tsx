@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { Button, FieldError } from '@/components/atoms';
 import { FormTextField, MemberLabel, Notice, StackHeader } from '@/components/molecules';
-import { announceError, announceSuccess } from '@/components/organisms';
+import { announceFailure, announceSuccess } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
 import { useConfirm } from '@/context/overlay';
 import { getCurrentDate } from '@/domain/calendar';
@@ -68,7 +68,7 @@ export function WorkSessionEditorScreen({
     });
     if (isConfirmed) {
       removeMutation.mutate(correctionReasonSchema.parse(form.getValues('reason')), {
-        onError: (error) => announceError(getErrorCode(error)),
+        onError: announceFailure,
         onSuccess: () => closeEditor(t('time.editor.removed')),
       });
     }

@@ -118,7 +118,9 @@ describe('a transient error', () => {
 
   it('lets independent items pass an item whose handler keeps throwing', async () => {
     const app = await startHeadlessApp();
-    const sendSpy = jest.spyOn(clockEventHandler, 'send').mockRejectedValue(new TypeError('defect'));
+    const sendSpy = jest
+      .spyOn(clockEventHandler, 'send')
+      .mockRejectedValue(new TypeError('defect'));
     app.session.outbox.enqueue({ kind: 'clockEvent' });
     app.saveEntry({ text: 'Independent' });
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, Typography } from '@/components/atoms';
-import { addMonths, getCurrentDate, toMonth } from '@/domain/calendar';
+import { addMonths, getCurrentMonth } from '@/domain/calendar';
 import { formatDate } from '@/i18n/format';
 
 type Props = { month: string; onChange: (month: string) => void };
@@ -25,7 +25,7 @@ export function MonthSwitcher({ month, onChange }: Props): ReactNode {
         {formatDate(month, 'monthYear')}
       </Typography>
       <IconButton
-        disabled={month >= toMonth(getCurrentDate())}
+        disabled={month >= getCurrentMonth()}
         icon={ChevronRight}
         label={t('common.nextMonth')}
         onPress={() => onChange(addMonths(month, 1))}

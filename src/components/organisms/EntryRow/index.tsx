@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 
-import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LocalEntry } from '@/domain/types';
 
-import { Column, Pill, Row, Touchable, Typography } from '@/components/atoms';
-import { SyncPill } from '@/components/molecules';
+import { Column, Row, Touchable, Typography } from '@/components/atoms';
+import { ConfidentialPill, SyncPill } from '@/components/molecules';
 import { getCurrentDate, toLocalDate } from '@/domain/calendar';
 import { formatDuration, formatRelativeDate } from '@/i18n/format';
 
 type Props = { entry: LocalEntry; onPress: () => void; workerName: string | undefined };
 
 export function EntryRow({ entry, onPress, workerName }: Props): ReactNode {
-  const { t } = useTranslation();
   // "Synced" confirms today's changes; on older entries it would be noise.
   const showsSyncState =
     entry.syncState !== undefined || toLocalDate(entry.updatedAt) === getCurrentDate();
@@ -28,9 +25,7 @@ export function EntryRow({ entry, onPress, workerName }: Props): ReactNode {
           </Typography>
         </Column>
         <Row gap={6} wrap>
-          {entry.confidential && (
-            <Pill icon={Lock} label={t('entries.confidential')} tone="danger" />
-          )}
+          {entry.confidential && <ConfidentialPill />}
           {showsSyncState && <SyncPill state={entry.syncState ?? 'synced'} />}
         </Row>
       </Row>

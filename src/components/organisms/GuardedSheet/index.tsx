@@ -1,30 +1,22 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { Sheet } from '@/components/molecules';
-import { useConfirm } from '@/context/overlay';
+import { useConfirmDiscard } from '@/context/overlay';
 
 type Props = ComponentProps<typeof Sheet> & { hasUnsavedInput: boolean };
 
 /** A Sheet for a form. It asks before it closes with unsaved input. */
 export function GuardedSheet({ hasUnsavedInput, onClose, ...sheetProps }: Props): ReactNode {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-      message: t('common.discardChangesMessage'),
-      title: t('common.discardChangesTitle'),
-    });
+  async function closeIfConfirmed(): Promise<void> {
+    const isConfirmed = await confirmDiscard();
     if (isConfirmed) {
       onClose();
     }
   }
 
   return (
-    <Sheet {...sheetProps} onClose={hasUnsavedInput ? () => void confirmDiscard() : onClose} />
+    <Sheet {...sheetProps} onClose={hasUnsavedInput ? () => void closeIfConfirmed() : onClose} />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, Touchable, Typography } from '@/components/atoms';
 import { CardList, ListRow, SearchField, Sheet } from '@/components/molecules';
-import { buildSearchKey, buildSearchPredicate } from '@/domain/search';
+import { createSearch } from '@/domain/search';
 
 export type Option<Value extends string> = { hint?: string; label: string; value: Value };
 
@@ -30,16 +30,11 @@ function OptionList<Value extends string>({
 }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchableOptions = useMemo(
-    () =>
-      options.map((option) => ({
-        ...option,
-        searchKey: buildSearchKey(`${option.label} ${option.hint ?? ''}`),
-      })),
+  const searchOptions = useMemo(
+    () => createSearch(options, ({ hint = '', label }) => `${label} ${hint}`),
     [options],
   );
-  const matchesQuery = buildSearchPredicate(query);
-  const matches = searchableOptions.filter(({ searchKey }) => matchesQuery(searchKey));
+  const matches = searchOptions(query);
 
   return (
     <>

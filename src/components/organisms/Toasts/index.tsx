@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { metrics } from '@/assets/theme';
 import { Notice } from '@/components/molecules';
 import { useTheme } from '@/context/theme';
+import { getErrorCode } from '@/domain/errors';
 import { translateError } from '@/i18n/errors';
 
 function announceMessage(message: string, type: 'danger' | 'success', duration: number): void {
@@ -20,6 +21,11 @@ export function announceSuccess(message: string): void {
 
 export function announceError(errorCode: string): void {
   announceMessage(translateError(errorCode), 'danger', 6000);
+}
+
+/** Announces the code of a caught error. */
+export function announceFailure(error: unknown): void {
+  announceError(getErrorCode(error));
 }
 
 function Toast({ message }: MessageComponentProps): ReactNode {

@@ -151,6 +151,16 @@ describe('a refused clock-in', () => {
     expect(screen.queryByText(/not accepted/)).toBeNull();
   });
 
+  it('reports a full disk on retry', async () => {
+    const { phone, user } = await recordRefusedSession();
+    phone.encryptedStorage.isDiskFull = true;
+
+    await pressButton(user, 'Resolve');
+    await pressButton(user, 'Try again');
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
+
   it('is discarded together with its session', async () => {
     const { clockServer, user } = await recordRefusedSession();
 

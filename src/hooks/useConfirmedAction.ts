@@ -1,6 +1,5 @@
-import { announceError } from '@/components/organisms';
+import { announceFailure } from '@/components/organisms';
 import { type ConfirmOptions, useConfirm } from '@/context/overlay';
-import { getErrorCode } from '@/domain/errors';
 
 /** Returns a function that runs action if the user confirms, and announces its failure. */
 export function useConfirmedAction(): (
@@ -11,6 +10,6 @@ export function useConfirmedAction(): (
   return (options, action) => {
     confirm(options)
       .then((isConfirmed) => (isConfirmed ? action() : undefined))
-      .catch((error: unknown) => announceError(getErrorCode(error)));
+      .catch(announceFailure);
   };
 }
