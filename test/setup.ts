@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setOrganisationTimezone } from '@/domain/calendar';
@@ -11,6 +12,8 @@ jest.mock(
 );
 
 setUpTests();
+// The Jest preset reports a fontScale of 2, which would select the large-text layouts.
+Dimensions.set({ window: { fontScale: 1, height: 844, scale: 3, width: 390 } });
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });

@@ -144,7 +144,7 @@ export type SignaturePadProps = {
 export type Device = {
   BlurCover: ComponentType;
   /** Returns the value that this platform's FormData accepts as a file part. */
-  createFormFile: (file: FileContent) => unknown;
+  createFormFile: (file: FileContent) => Blob;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   deepLinks: DeepLinks;
   encodeBase64: (content: ArrayBuffer) => string;

@@ -4,7 +4,7 @@ import type { Schemas } from '@/domain/types';
 import { type ApiClient, requireAcknowledgement } from '../client';
 import { buildFormData, TRANSFER_TIMEOUT_MS } from './files';
 
-type AttachmentForm = Omit<Schemas['AttachmentRequest'], 'file'> & { file: unknown };
+type AttachmentForm = Omit<Schemas['AttachmentRequest'], 'file'> & { file: Blob };
 
 export async function postAttachment(
   api: ApiClient,

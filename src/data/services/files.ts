@@ -27,7 +27,7 @@ export async function downloadFile(
 }
 
 /** Omits null fields, which FormData would send as the text "null". */
-export function buildFormData(fields: Record<string, unknown>): FormData {
+export function buildFormData(fields: Record<string, Blob | null | string>): FormData {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== null) {

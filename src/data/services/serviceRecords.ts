@@ -8,7 +8,7 @@ import { buildFormData } from './files';
 const SIGNING_TIMEOUT_MS = 60_000;
 
 type ServiceRecordForm = Omit<Schemas['ServiceRecordRequest'], 'signature'> & {
-  signature: unknown;
+  signature: Blob;
 };
 
 export async function fetchServiceMonth(

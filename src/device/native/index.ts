@@ -25,11 +25,13 @@ import { SignaturePad } from './SignaturePad';
 
 export const nativeDevice: Device = {
   BlurCover,
-  createFormFile: (file) => ({
-    name: file.fileName,
-    type: file.contentType,
-    uri: buildDataUri(file),
-  }),
+  // React Native's FormData takes this object in place of a Blob.
+  createFormFile: (file) =>
+    ({
+      name: file.fileName,
+      type: file.contentType,
+      uri: buildDataUri(file),
+    }) as unknown as Blob,
   DateTimePicker,
   deepLinks,
   encodeBase64: (content) => fromByteArray(new Uint8Array(content)),

@@ -49,7 +49,7 @@ export const appointments: typeof en.appointments = {
   upcoming: {
     empty: 'Keine Termine geplant',
     label: 'Anstehend',
-    window: 'Die Liste umfasst die nächsten 8 Wochen.',
+    window: 'Die Liste umfasst alle geplanten Termine.',
   },
   worker: 'Fachkraft',
 };

@@ -45,7 +45,7 @@ export const appointments = {
   upcoming: {
     empty: 'No visits planned',
     label: 'Upcoming',
-    window: 'The list covers the next 8 weeks.',
+    window: 'The list covers all planned visits.',
   },
   worker: 'Care worker',
 };

@@ -1,6 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
 import { openTab, pressButton, typeEntryText } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
 
 it('leads back to a draft that was started from the case', async () => {
   const { user } = await renderApp();
