@@ -11,6 +11,7 @@ import type { ApiClient } from '@/data/client';
 import type { InvoiceDetail } from '@/domain/billing';
 import type { Schemas } from '@/domain/types';
 
+import { CURSOR_PAGING } from '@/data/paging';
 import { queryKeys } from '@/data/queryKeys';
 import {
   cancelInvoice,
@@ -38,8 +39,7 @@ function mergePages({ pages }: { pages: InvoicePage[] }): InvoiceList {
 export function useInvoiceList(filter: InvoiceFilter): InvoiceListQuery {
   const { api } = useUserSession();
   return useInfiniteQuery({
-    getNextPageParam: (page: InvoicePage) => page.nextCursor,
-    initialPageParam: null as null | string,
+    ...CURSOR_PAGING,
     queryFn: ({ pageParam }) => fetchInvoicePage(api, { ...filter, cursor: pageParam }),
     queryKey: queryKeys.billing('invoices', filter),
     select: mergePages,

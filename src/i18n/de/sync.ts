@@ -88,7 +88,6 @@ export const sync: typeof en.sync = {
     'Gesperrt kann Fallnah nichts senden. Mit Mitteilungen erinnert dich die App nach vier Stunden an Ungesendetes.',
   reminderTitle: 'Es ist noch nicht alles gesendet',
   syncNow: 'Jetzt synchronisieren',
-  unavailableCase: 'Fall nicht mehr verfügbar',
   unreachableNotice:
     'Der Server ist gerade nicht erreichbar. Deine Arbeit ist auf diesem Handy gesichert, und Fallnah versucht es weiter.',
 };

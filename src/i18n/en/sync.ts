@@ -81,7 +81,6 @@ export const sync = {
     'Fallnah cannot send while it is locked. With notifications on, it reminds you of anything unsent after four hours.',
   reminderTitle: 'Some of your work is not sent yet',
   syncNow: 'Sync now',
-  unavailableCase: 'Case no longer available',
   unreachableNotice:
     'The server cannot be reached right now. Your work is safe on this phone, and Fallnah keeps trying.',
 };

@@ -69,7 +69,7 @@ export function VersionChoice({ change, localEntry, onResolved, serverEntry }: P
     <>
       <Typography color="muted" variant="caption">
         {t('sync.conflict.introduction', {
-          caseName: casesById.get(serverEntry.caseId)?.name ?? t('sync.unavailableCase'),
+          caseName: casesById.get(serverEntry.caseId)?.name ?? t('entries.unavailableCase'),
           date: formatDate(localEntry.date, 'dayMonth'),
         })}
       </Typography>

@@ -15,7 +15,7 @@ const FORMATTERS: Record<DetailField, (entry: Entry, workingSet: WorkingSet) => 
       : appointmentId && i18n.t('sync.conflict.linked');
   },
   case: ({ caseId }, { casesById }) =>
-    casesById.get(caseId)?.name ?? i18n.t('sync.unavailableCase'),
+    casesById.get(caseId)?.name ?? i18n.t('entries.unavailableCase'),
   confidential: ({ confidential }) =>
     i18n.t(confidential ? 'sync.conflict.yes' : 'sync.conflict.no'),
   date: ({ date }) => formatDate(date),

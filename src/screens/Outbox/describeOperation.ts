@@ -18,7 +18,7 @@ export function describeOperation(
   casesById: Map<string, CaseFile>,
 ): Description {
   function getCaseName(caseId: string): string {
-    return casesById.get(caseId)?.name ?? i18n.t('sync.unavailableCase');
+    return casesById.get(caseId)?.name ?? i18n.t('entries.unavailableCase');
   }
 
   switch (operation.kind) {

@@ -84,7 +84,7 @@ export function WorkSessionEditorScreen({
             <Button
               disabled={!isConnected || removeMutation.isPending}
               label={t('common.save')}
-              loading={saveMutation.isPending}
+              loading={saveMutation.isPending || saveMutation.isSuccess}
               onPress={() => void form.handleSubmit(submitSession)()}
             />
           </>
