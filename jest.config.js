@@ -14,4 +14,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify|@reduxjs|immer|react-redux|uuid|qr/|standard-navigation))',
   ],
+  // Each screen test file loads the whole app. This also keeps Jest from running them all in its
+  // main process on a machine with two cores.
+  workerIdleMemoryLimit: '1GB',
 };
