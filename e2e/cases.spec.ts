@@ -93,3 +93,14 @@ test('check 8: opening a case adds the user and the time to its access log', asy
     phone.page.getByRole('group').filter({ hasText: `Lena BrandtOpened${expectedTime}` }),
   ).toBeVisible();
 });
+
+test('Back takes a press while a toast covers it', async ({ phone }) => {
+  await chooseCaseAction(phone, 'Edit case');
+  await phone.pressButton('Save case');
+  await expect(phone.getText('Case saved')).toBeInViewport({ ratio: 1 });
+
+  // Without force, Playwright would wait until the toast has gone.
+  await phone.getButton('Back').click({ force: true });
+
+  await expect(phone.getButton('New case')).toBeVisible();
+});

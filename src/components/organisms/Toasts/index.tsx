@@ -48,5 +48,6 @@ export function Toasts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { borderRadius: metrics.radius, marginHorizontal: metrics.gutter },
+  // A toast slides over the header, so it would otherwise take a press that is meant for Back.
+  toast: { borderRadius: metrics.radius, marginHorizontal: metrics.gutter, pointerEvents: 'none' },
 });
