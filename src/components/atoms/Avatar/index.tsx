@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/context/theme';
@@ -9,7 +8,7 @@ import { Typography } from '../Typography';
 
 type Props = { large?: boolean; name: string };
 
-export function Avatar({ large, name }: Props): ReactNode {
+export const Avatar = memo(function Avatar({ large, name }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -21,7 +20,7 @@ export function Avatar({ large, name }: Props): ReactNode {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -12,7 +11,7 @@ type Props = { label: string; level?: UsageLevel; percent: number };
 
 const FILL_COLORS = { exhausted: 'danger', normal: 'primary', warning: 'warningFill' } as const;
 
-export function Meter({ label, level = 'normal', percent }: Props): ReactNode {
+export const Meter = memo(function Meter({ label, level = 'normal', percent }: Props): ReactNode {
   const { colors } = useTheme();
   const filledPercent = Math.min(Math.round(percent), 100);
   const widthStyle = useAnimatedStyle(() => ({
@@ -32,7 +31,7 @@ export function Meter({ label, level = 'normal', percent }: Props): ReactNode {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderRadius: 4, height: 8 },

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
 
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName, Tone } from '@/assets/theme';
@@ -21,7 +21,7 @@ function getPillColors(
   return tone === 'neutral' ? ['transparent', 'muted'] : [`${tone}Soft`, tone];
 }
 
-export function Pill({ icon, label, tone = 'neutral' }: Props): ReactNode {
+export const Pill = memo(function Pill({ icon, label, tone = 'neutral' }: Props): ReactNode {
   const { colors } = useTheme();
   const [background, foreground] = getPillColors(tone);
   const borderColor = tone === 'neutral' ? colors.border : colors.transparent;
@@ -33,7 +33,7 @@ export function Pill({ icon, label, tone = 'neutral' }: Props): ReactNode {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, textVariants } from '@/assets/theme';
@@ -20,7 +19,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
 };
 
-export function Typography({
+export const Typography = memo(function Typography({
   centered,
   color = 'text',
   style,
@@ -43,7 +42,7 @@ export function Typography({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
