@@ -18,6 +18,9 @@ type Props = {
   replacement?: ReactNode;
 };
 
+/** The children fill most of the screen, so few rows are visible at first. */
+const INITIAL_ROW_COUNT = 2;
+
 /** A screen with children above the paged entries of a case, or of one of its goals. */
 export function EntryList({
   caseId,
@@ -38,6 +41,7 @@ export function EntryList({
       data={rows}
       emptyState={replacement ?? (query.data ? emptyState : <QueryFallback query={query} />)}
       header={header}
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyExtractor={({ id }) => id}
       listFooter={rows.length > 0 && <PagingFooter query={query} />}
       onEndReached={rows.length > 0 ? () => loadNextPage(query) : undefined}

@@ -9,7 +9,7 @@ import { getContentPadding, ScreenFrame, type ScreenFrameProps } from '../Screen
 
 type Props<Item> = Pick<
   FlatListProps<Item>,
-  'data' | 'keyExtractor' | 'onEndReached' | 'renderItem'
+  'data' | 'initialNumToRender' | 'keyExtractor' | 'onEndReached' | 'renderItem'
 > &
   ScreenFrameProps & {
     /** Scrolls with the list, above its rows. */
