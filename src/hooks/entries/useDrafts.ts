@@ -1,29 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { EntryDraft } from '@/domain/entryForm';
 
 import { useUserSession } from '../session/useSession';
 
-/** Updates only while the screen is focused, so autosave does not render screens below the editor. */
+/** Updates only while the screen is focused, so the editor does not render the screens below it. */
 export function useDrafts(): EntryDraft[] {
   const { drafts } = useUserSession();
   const navigation = useNavigation();
+  const [focusedDrafts, setFocusedDrafts] = useState(drafts.getAll);
+
   // useIsFocused would render the calling screen whenever another one opens.
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const unsubscribeFromFocus = navigation.addListener('focus', listener);
-      const unsubscribeFromDrafts = drafts.subscribe(() => {
-        if (navigation.isFocused()) {
-          listener();
-        }
-      });
-      return () => {
-        unsubscribeFromFocus();
-        unsubscribeFromDrafts();
-      };
-    },
-    [drafts, navigation],
-  );
-  return useSyncExternalStore(subscribe, drafts.getAll);
+  useEffect(() => {
+    function updateDrafts(): void {
+      if (navigation.isFocused()) {
+        setFocusedDrafts(drafts.getAll());
+      }
+    }
+    updateDrafts();
+    const unsubscribeFromFocus = navigation.addListener('focus', updateDrafts);
+    const unsubscribeFromDrafts = drafts.subscribe(updateDrafts);
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromDrafts();
+    };
+  }, [drafts, navigation]);
+
+  return focusedDrafts;
 }
