@@ -1,10 +1,11 @@
 import type { LocalAppointment } from './types';
 
-import { addDays, MINUTE_MS, toInstant } from './calendar';
+import { addDays, countMinutesBetween, MINUTE_MS, toInstant } from './calendar';
 
 // The server delivers appointments in this window, and open documentation from any day.
 const SCHEDULE_PAST_DAYS = 28;
 const SCHEDULE_FUTURE_DAYS = 56;
+const MAX_COUNTDOWN_MINUTES = 90;
 
 export function getScheduleWindow(today: string): { firstDate: string; lastDate: string } {
   return {
@@ -19,6 +20,16 @@ export function hasStarted(appointment: LocalAppointment, now: string): boolean 
 
 export function needsDocumentation({ cancellation, documented }: LocalAppointment): boolean {
   return !cancellation && !documented;
+}
+
+/** Returns the minutes until an appointment that is about to start, otherwise undefined. */
+export function getCountdownMinutes(
+  appointment: LocalAppointment,
+  now: string,
+): number | undefined {
+  const minutes = Math.ceil(countMinutesBetween(now, appointment.start));
+  const startsSoon = minutes > 0 && minutes <= MAX_COUNTDOWN_MINUTES;
+  return startsSoon && needsDocumentation(appointment) ? minutes : undefined;
 }
 
 export function sortByStart(appointments: LocalAppointment[]): LocalAppointment[] {

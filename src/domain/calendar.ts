@@ -23,7 +23,7 @@ export function setOrganisationTimezone(timezone: string): void {
 
 /** Parses a date or a month. Calendar arithmetic needs no zone, and UTC avoids slow Intl calls. */
 export function parseDate(date: string): DateTime {
-  return DateTime.fromISO(date, { zone: 'utc' });
+  return DateTime.fromMillis(Date.parse(date), { zone: 'utc' });
 }
 
 export function getCurrentDate(): string {
@@ -65,7 +65,7 @@ export function listWeekDates(date: string): string[] {
 }
 
 export function getWeekStart(date: string): string {
-  return parseDate(date).startOf('week').toISODate();
+  return addDays(date, 1 - parseDate(date).weekday);
 }
 
 export function addMonths(month: string, months: number): string {

@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import type { LocalAppointment, LocalEntry } from '@/domain/types';
 
 import { AppointmentRow } from '@/components/organisms';
+import { getCountdownMinutes, hasStarted } from '@/domain/appointments';
 import { toLocalDate } from '@/domain/calendar';
 import { findAppointmentDraft } from '@/domain/entryForm';
 import { useDrafts } from '@/hooks/entries/useDrafts';
@@ -22,8 +23,8 @@ type Props = {
 };
 
 /** An AppointmentRow that opens its entry, the entry editor, or the menu if it cannot be documented. */
-export function AppointmentItem({ entries, ...rowProps }: Props): ReactNode {
-  const { appointment, now } = rowProps;
+export function AppointmentItem({ entries, now, ...rowProps }: Props): ReactNode {
+  const { appointment } = rowProps;
   const { cancellation, caseId, documented, id, start, workerId } = appointment;
   const navigation = useStackNavigation();
   const { user } = useWorkingSet();
@@ -33,26 +34,30 @@ export function AppointmentItem({ entries, ...rowProps }: Props): ReactNode {
   const entry = entries.find(({ appointmentId }) => appointmentId === id);
   const canDocument =
     !documented && !cancellation && workerId === user.id && toLocalDate(start) <= toLocalDate(now);
+  const entryId = entry?.id;
 
-  function openAppointment(): void {
-    if (entry) {
-      navigation.navigate('EntryDetail', { caseId, entryId: entry.id });
+  const openMenu = useCallback(() => setMenuAppointmentId(id), [id]);
+  const openAppointment = useCallback(() => {
+    if (entryId) {
+      navigation.navigate('EntryDetail', { caseId, entryId });
     } else if (documented) {
       navigation.navigate('CaseDetail', { caseId }, { pop: true });
     } else if (canDocument) {
       navigation.navigate('EntryEditor', { appointment });
     } else {
-      setMenuAppointmentId(id);
+      openMenu();
     }
-  }
+  }, [appointment, canDocument, caseId, documented, entryId, navigation, openMenu]);
 
   return (
     <>
       <AppointmentRow
         {...rowProps}
+        countdownMinutes={getCountdownMinutes(appointment, now)}
         entrySyncState={entry?.syncState}
         hasDraft={canDocument && findAppointmentDraft(drafts, id) !== undefined}
-        onOpenMenu={documented ? undefined : () => setMenuAppointmentId(id)}
+        isStarted={hasStarted(appointment, now)}
+        onOpenMenu={documented ? undefined : openMenu}
         onPress={openAppointment}
       />
       {menuAppointmentId === id && (

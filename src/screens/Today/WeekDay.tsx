@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +13,7 @@ type Props = {
   date: string;
   isSelected: boolean;
   isToday: boolean;
-  onPress: () => void;
+  onSelect: (date: string) => void;
   openCount: number;
   visitCount: number;
 };
@@ -22,11 +21,11 @@ type Props = {
 // Seven columns leave no room for larger text.
 const MAX_FONT_SCALE = 1.4;
 
-export function WeekDay({
+export const WeekDay = memo(function WeekDay({
   date,
   isSelected,
   isToday,
-  onPress,
+  onSelect,
   openCount,
   visitCount,
 }: Props): ReactNode {
@@ -45,7 +44,7 @@ export function WeekDay({
     <Touchable
       aria-checked={isSelected}
       aria-label={label}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       role="radio"
       style={[
         styles.day,
@@ -74,7 +73,7 @@ export function WeekDay({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: {

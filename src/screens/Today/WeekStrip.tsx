@@ -9,12 +9,15 @@ import type { LocalAppointment } from '@/domain/types';
 
 import { metrics } from '@/assets/theme';
 import { Button, Column, IconButton, Row, Typography } from '@/components/atoms';
+import { getScheduleWindow, selectAppointmentsInDays } from '@/domain/appointments';
 import {
-  getScheduleWindow,
-  selectAppointmentsInDays,
-  selectAppointmentsOnDate,
-} from '@/domain/appointments';
-import { addDays, DAYS_PER_WEEK, getWeekStart, listWeekDates, parseDate } from '@/domain/calendar';
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  listWeekDates,
+  parseDate,
+  toLocalDate,
+} from '@/domain/calendar';
 
 import { WeekDay } from './WeekDay';
 
@@ -26,6 +29,13 @@ type Props = {
   today: string;
 };
 
+/** Returns the date of each uncancelled appointment in the week of weekStart. */
+function listVisitDates(appointments: LocalAppointment[], weekStart: string): string[] {
+  return selectAppointmentsInDays(appointments, weekStart, DAYS_PER_WEEK)
+    .filter(({ cancellation }) => !cancellation)
+    .map(({ start }) => toLocalDate(start));
+}
+
 export function WeekStrip({
   appointments,
   onSelectDate,
@@ -36,12 +46,9 @@ export function WeekStrip({
   const { t } = useTranslation();
   const { firstDate, lastDate } = getScheduleWindow(today);
   const weekDates = listWeekDates(selectedDate);
-  const weekAppointments = selectAppointmentsInDays(
-    appointments,
-    getWeekStart(selectedDate),
-    DAYS_PER_WEEK,
-  );
-  const uncancelledAppointments = weekAppointments.filter(({ cancellation }) => !cancellation);
+  const weekStart = getWeekStart(selectedDate);
+  const openDates = listVisitDates(openAppointments, weekStart);
+  const visitDates = listVisitDates(appointments, weekStart);
 
   return (
     <Column gap={0}>
@@ -78,9 +85,9 @@ export function WeekStrip({
             isSelected={date === selectedDate}
             isToday={date === today}
             key={date}
-            onPress={() => onSelectDate(date)}
-            openCount={selectAppointmentsOnDate(openAppointments, date).length}
-            visitCount={selectAppointmentsOnDate(uncancelledAppointments, date).length}
+            onSelect={onSelectDate}
+            openCount={openDates.filter((openDate) => openDate === date).length}
+            visitCount={visitDates.filter((visitDate) => visitDate === date).length}
           />
         ))}
       </Row>

@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Touchable } from '@/components/atoms';
@@ -27,10 +27,11 @@ import { WeekStrip } from './WeekStrip';
 /** A selection expires when today changes. */
 function useSelectedDate(today: string): [string, (date: string) => void] {
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
-  return [
-    selection.selectedOn === today ? selection.date : today,
-    (date) => setSelection({ date, selectedOn: today }),
-  ];
+  const selectDate = useCallback(
+    (date: string) => setSelection({ date, selectedOn: today }),
+    [today],
+  );
+  return [selection.selectedOn === today ? selection.date : today, selectDate];
 }
 
 export function TodayScreen(): ReactNode {

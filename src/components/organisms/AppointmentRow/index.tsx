@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react';
-
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,18 +13,19 @@ import { metrics } from '@/assets/theme';
 import { Column, Icon, IconButton, Pill, Row, Touchable, Typography } from '@/components/atoms';
 import { SyncPill } from '@/components/molecules';
 import { useHasLargeText } from '@/components/useHasLargeText';
-import { hasStarted, needsDocumentation } from '@/domain/appointments';
-import { countMinutesBetween, toLocalTime } from '@/domain/calendar';
+import { toLocalTime } from '@/domain/calendar';
 import { formatDuration } from '@/i18n/format';
 
 type Props = {
   appointment: LocalAppointment;
+  /** The minutes until the start, if it is near. */
+  countdownMinutes?: number;
   /** The state of the entry that documents the appointment, if it is in the outbox. */
   entrySyncState?: SyncState;
   hasDraft: boolean;
   /** Omits "Documentation open" before the start, where every row would have it. */
   hidesUpcomingBadge?: boolean;
-  now: string;
+  isStarted: boolean;
   /** Without it, the row shows a chevron instead of the menu button. */
   onOpenMenu?: () => void;
   onPress: () => void;
@@ -33,13 +33,11 @@ type Props = {
   workerName?: string;
 };
 
-const COUNTDOWN_MINUTES = 90;
-
 function DocumentationPill({
   appointment,
   entrySyncState,
   hidesUpcomingBadge,
-  now,
+  isStarted,
 }: Props): ReactNode {
   const { t } = useTranslation();
   if (entrySyncState) {
@@ -51,7 +49,6 @@ function DocumentationPill({
   if (appointment.cancellation) {
     return <Pill icon={CalendarX} label={t(`today.badges.${appointment.cancellation}`)} />;
   }
-  const isStarted = hasStarted(appointment, now);
   if (hidesUpcomingBadge && !isStarted) {
     return null;
   }
@@ -60,21 +57,24 @@ function DocumentationPill({
   );
 }
 
-export function AppointmentRow(props: Props): ReactNode {
-  const { appointment, entrySyncState, hasDraft, now, onOpenMenu, onPress, title, workerName } =
-    props;
+export const AppointmentRow = memo(function AppointmentRow(props: Props): ReactNode {
+  const {
+    appointment,
+    countdownMinutes,
+    entrySyncState,
+    hasDraft,
+    onOpenMenu,
+    onPress,
+    title,
+    workerName,
+  } = props;
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const startTime = toLocalTime(appointment.start);
-  const minutesUntilStart = Math.ceil(countMinutesBetween(now, appointment.start));
-  const startsSoon =
-    needsDocumentation(appointment) &&
-    minutesUntilStart > 0 &&
-    minutesUntilStart <= COUNTDOWN_MINUTES;
   const details = [
     workerName,
     appointment.place,
-    startsSoon && t('today.startsIn', { duration: formatDuration(minutesUntilStart) }),
+    countdownMinutes && t('today.startsIn', { duration: formatDuration(countdownMinutes) }),
   ].filter(Boolean);
   const titleColor = appointment.cancellation && !appointment.documented ? 'muted' : 'text';
 
@@ -125,7 +125,7 @@ export function AppointmentRow(props: Props): ReactNode {
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', gap: metrics.gap, paddingVertical: 13 },
