@@ -50,6 +50,8 @@ export function ListScreen<Item>({
         ListHeaderComponent={
           children ? <Column style={styles.spaceBelow}>{children}</Column> : undefined
         }
+        // Rows then render only if their item or renderItem changes.
+        strictMode
         windowSize={5}
         {...refresh}
         {...listProps}
