@@ -1,4 +1,4 @@
-import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver } from '@tanstack/react-query';
 
 import type { Entry, Member } from '@/domain/types';
 
@@ -7,8 +7,6 @@ import { fetchEntryPage } from '@/data/services/entries';
 import { SessionController } from '@/session/sessionController';
 import { createAppStore } from '@/store';
 import { enqueueEntry } from '@/sync/entryQueue';
-import { buildWorkingSet } from '@/sync/overlay';
-import { buildSnapshotQuery } from '@/sync/snapshot';
 import { selectUnsentChanges } from '@/sync/unsentChanges';
 
 import type { SeedData } from './fakeApi/database';
@@ -45,8 +43,7 @@ export class HeadlessApp {
   }
 
   getWorkingSet() {
-    const snapshot = this.session.queryClient.getQueryData(queryKeys.snapshot());
-    return snapshot && buildWorkingSet(snapshot, this.session.outbox.getAll());
+    return this.session.workingSetStore.getWorkingSet();
   }
 
   /** Observes a case's entry pages, as its screen does, until the returned function is called. */
@@ -102,18 +99,7 @@ export class HeadlessApp {
 
   private async observeSnapshot() {
     this.unsubscribeFromSnapshot?.();
-    if (!this.session) {
-      return;
-    }
-    const { queryClient } = this.session;
-    queryClient.mount();
-    const observer = new QueryObserver(queryClient, buildSnapshotQuery(this.session));
-    const unsubscribe = observer.subscribe(() => undefined);
-    this.unsubscribeFromSnapshot = () => {
-      this.unsubscribeFromSnapshot = undefined;
-      unsubscribe();
-      queryClient.unmount();
-    };
+    this.unsubscribeFromSnapshot = this.session?.workingSetStore.subscribe(() => undefined);
     await advanceClock();
   }
 }

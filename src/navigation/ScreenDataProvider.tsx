@@ -1,19 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, use, useDeferredValue } from 'react';
 
-import { useWorkingSet, WorkingSetContext } from '@/hooks/sync/useWorkingSet';
+import { WorkingSetContext } from '@/hooks/sync/useWorkingSet';
 
 type Props = { children: ReactNode };
 
-/** A covered screen receives each change in a background render, after the visible screen. */
+/**
+ * Mounts its screen once there is a working set. A covered screen receives each change in a
+ * background render, after the visible screen.
+ */
 function ScreenDataProvider({ children }: Props): ReactNode {
   const isFocused = useIsFocused();
-  const workingSet = useWorkingSet();
+  const workingSet = use(WorkingSetContext);
   const deferredWorkingSet = useDeferredValue(workingSet);
+  const screenWorkingSet = isFocused ? workingSet : deferredWorkingSet;
   return (
-    <WorkingSetContext value={isFocused ? workingSet : deferredWorkingSet}>
-      {children}
-    </WorkingSetContext>
+    screenWorkingSet && <WorkingSetContext value={screenWorkingSet}>{children}</WorkingSetContext>
   );
 }
 

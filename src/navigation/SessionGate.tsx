@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-
+import { type ReactNode, useDeferredValue } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 
 import { darkColors } from '@/assets/theme';
@@ -35,6 +34,8 @@ export function SessionGate(): ReactNode {
   const { userSession } = useSessionController();
   const caseLink = useCaseLink();
   const isUnlocked = status === 'unlocked';
+  // After a cold start, the empty navigator mounts in the background while the unlock prompt is open.
+  const isNavigatorPreloaded = useDeferredValue(status) === 'locked' && status === 'locked';
 
   return (
     <>
@@ -44,7 +45,9 @@ export function SessionGate(): ReactNode {
         collapsable={false}
         style={[styles.app, !isUnlocked && styles.hidden]}
       >
-        {userSession && <SignedInApp caseLink={caseLink} userSession={userSession} />}
+        {(userSession !== undefined || isNavigatorPreloaded) && (
+          <SignedInApp caseLink={caseLink} userSession={userSession} />
+        )}
       </View>
       {isUnlocked ? (
         <AppSwitcherCover />

@@ -1,5 +1,3 @@
-import type { ComponentType, ReactNode } from 'react';
-
 import {
   DefaultTheme,
   NavigationContainer,
@@ -8,7 +6,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { type ComponentType, memo, type ReactNode, useEffect } from 'react';
 
 import { OverlayHost, Toasts } from '@/components/organisms';
 import { useTheme } from '@/context/theme';
@@ -28,7 +26,7 @@ import { timeScreens } from './routes/time';
 import { renderScreenLayout } from './ScreenDataProvider';
 import { TabNavigator } from './TabNavigator';
 
-const SCREENS: ScreenRegistry<StackRoutes> = {
+const SCREENS: ScreenRegistry<Omit<StackRoutes, 'Tabs'>> = {
   ...billingScreens,
   ...fileScreens,
   ...syncScreens,
@@ -37,7 +35,6 @@ const SCREENS: ScreenRegistry<StackRoutes> = {
   ...caseScreens,
   ...documentationScreens,
   Profile: { component: ProfileScreen },
-  Tabs: { component: TabNavigator },
 };
 
 const NativeStack = createNativeStackNavigator();
@@ -60,7 +57,12 @@ function CaseLinkHandler({
   return null;
 }
 
-export function StackNavigator({ caseLink }: { caseLink: CaseLink }): ReactNode {
+/** Memoised, so that a change of the working set does not render the navigator. */
+export const StackNavigator = memo(function StackNavigator({
+  caseLink,
+}: {
+  caseLink: CaseLink;
+}): ReactNode {
   const { colors, scheme } = useTheme();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
 
@@ -74,15 +76,13 @@ export function StackNavigator({ caseLink }: { caseLink: CaseLink }): ReactNode 
       }}
     >
       <OverlayHost>
-        <NativeStack.Navigator
-          initialRouteName="Tabs"
-          screenLayout={renderScreenLayout}
-          screenOptions={{ headerShown: false }}
-        >
+        <NativeStack.Navigator screenOptions={{ headerShown: false }}>
+          <NativeStack.Screen component={TabNavigator} name="Tabs" />
           {Object.entries(SCREENS).map(([name, { component, options }]) => (
             <NativeStack.Screen
               component={component as ComponentType}
               key={name}
+              layout={renderScreenLayout}
               name={name}
               options={options}
             />
@@ -93,4 +93,4 @@ export function StackNavigator({ caseLink }: { caseLink: CaseLink }): ReactNode 
       <CaseLinkHandler {...caseLink} navigationRef={navigationRef} />
     </NavigationContainer>
   );
-}
+});

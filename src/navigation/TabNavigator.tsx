@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, use } from 'react';
 
-import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
+import { WorkingSetContext } from '@/hooks/sync/useWorkingSet';
 
 import type { TabRoutes } from './types';
 
@@ -28,5 +28,5 @@ const RoleTabs = memo(function RoleTabs({ isManager }: { isManager: boolean }): 
 });
 
 export function TabNavigator(): ReactNode {
-  return <RoleTabs isManager={useWorkingSet().isManager} />;
+  return <RoleTabs isManager={use(WorkingSetContext)?.isManager ?? false} />;
 }

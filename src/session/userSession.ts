@@ -13,6 +13,7 @@ import { Outbox } from '@/sync/outbox';
 import { PersistentCollection } from '@/sync/persistentCollection';
 import { ReplayQueue } from '@/sync/replayQueue';
 import { TopicInvalidator } from '@/sync/topicInvalidator';
+import { createWorkingSetStore, type WorkingSetStore } from '@/sync/workingSetStore';
 
 import { maintainOutboxIndex } from './outboxIndex';
 import { buildAccountId, buildStoreId } from './storeIds';
@@ -29,6 +30,7 @@ export type UserSession = {
   setSyncEnabled: (isEnabled: boolean) => void;
   /** Sends the queued records, then refetches what is on screen. */
   syncNow: () => Promise<void>;
+  workingSetStore: WorkingSetStore;
 };
 
 type SessionOptions = {
@@ -56,6 +58,7 @@ export function openUserSession({
     token,
   });
   const queryClient = createQueryClient();
+  queryClient.mount();
   const outbox = new Outbox(openStore(buildStoreId(accountId, 'outbox'), storageKey));
   const drafts = new PersistentCollection<EntryDraft>(
     openStore(buildStoreId(accountId, 'drafts'), storageKey),
@@ -101,6 +104,7 @@ export function openUserSession({
       for (const unsubscribe of subscriptions) {
         unsubscribe();
       }
+      queryClient.unmount();
       queryClient.clear();
     },
     drafts,
@@ -112,5 +116,6 @@ export function openUserSession({
       await recordQueue.replayItems();
       await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     },
+    workingSetStore: createWorkingSetStore({ api, outbox, queryClient }),
   };
 }

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { pressButton, submitEntry, typeEntryText } from '@test/actions';
-import { buildAppointment } from '@test/factories';
+import { buildAppointment, MANAGER } from '@test/factories';
 import { renderApp, runAndSettle } from '@test/renderApp';
 
 function renderLockedApp() {
@@ -80,4 +80,32 @@ it('shows the unsent count before the first unlock', async () => {
   await restartApp();
 
   expect(screen.getByText('1 item is not sent yet. Unlock to send it.')).toBeOnTheScreen();
+});
+
+describe('after a cold start', () => {
+  it('mounts no screen before the first unlock', async () => {
+    const { phone, restartApp } = await renderApp({ appointments: [buildAppointment()] });
+    phone.unlockResult = 'cancelled';
+
+    await restartApp();
+
+    expect(screen.queryByText('Familie Nowak', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('hides the preloaded tabs until the unlock', async () => {
+    await renderLockedApp();
+
+    expect(screen.getByText('Cases', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('adds the tabs of a manager at the unlock', async () => {
+    const { phone, restartApp, user } = await renderApp({ signedInAs: MANAGER });
+    phone.unlockResult = 'cancelled';
+    await restartApp();
+
+    phone.unlockResult = 'success';
+    await pressButton(user, 'Unlock');
+
+    expect(screen.getByRole('tab', { name: 'Billing' })).toBeVisible();
+  });
 });
