@@ -1,4 +1,7 @@
 module.exports = {
+  // With --expose-gc (see test:app), this makes Jest collect garbage after each file. Each screen
+  // test loads the whole app, and a worker with gigabytes of heap misses Jest's 500 ms exit timeout.
+  logHeapUsage: true,
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
@@ -14,7 +17,4 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify|@reduxjs|immer|react-redux|uuid|qr/|standard-navigation))',
   ],
-  // Each screen test file loads the whole app. This also keeps Jest from running them all in its
-  // main process on a machine with two cores.
-  workerIdleMemoryLimit: '1GB',
 };
