@@ -65,13 +65,16 @@ describe('on Android', () => {
 
   it('discards a snapshot that arrives after unmounting', async () => {
     const { snapshot } = renderSnapshot('CODE');
-    const takeSnapshot = () => new Promise((resolve) => setTimeout(resolve, 100, snapshot));
+    const takeSnapshot = jest.fn(
+      () => new Promise((resolve) => setTimeout(resolve, 100, snapshot)),
+    );
     const onScan = renderScanner('android', takeSnapshot);
     await jest.advanceTimersByTimeAsync(250);
 
     screen.unmount();
     await jest.advanceTimersByTimeAsync(1000);
 
+    expect(takeSnapshot).toHaveBeenCalledTimes(1);
     expect(onScan).not.toHaveBeenCalled();
   });
 });

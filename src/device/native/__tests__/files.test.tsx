@@ -1,5 +1,6 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { act, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Pdf from 'react-native-pdf';
@@ -58,6 +59,19 @@ const FILE = {
   fileName: 'Plan 1/2 #3.pdf',
 };
 
+async function renderPdf() {
+  const onError = jest.fn();
+  render(<PdfView file={FILE} onError={onError} />);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return { onError, pdfProps: Pdf.mock.lastCall[0] };
+}
+
+function takePhoto() {
+  contentsByPath.set('/tmp/photo.jpg', FILE.base64);
+  launchCamera.mockResolvedValue({ assets: [{ uri: 'file:///tmp/photo.jpg' }] });
+  return pickFile('camera');
+}
+
 beforeEach(() => contentsByPath.clear());
 
 it('deletes the unencrypted files of an earlier run at start', () => {
@@ -65,10 +79,15 @@ it('deletes the unencrypted files of an earlier run at start', () => {
 });
 
 describe('encryptedFiles', () => {
-  it('stores no plain text and returns the content for its key', async () => {
-    const key = await encryptedFiles.writeFile('id', FILE.base64);
+  it('stores no plain text', async () => {
+    await encryptedFiles.writeFile('id', FILE.base64);
 
     expect(atob(contentsByPath.get('/documents/outbox-files/id'))).not.toContain('confidential');
+  });
+
+  it('returns the content for its key', async () => {
+    const key = await encryptedFiles.writeFile('id', FILE.base64);
+
     expect(await encryptedFiles.readFile('id', key)).toBe(FILE.base64);
   });
 
@@ -89,15 +108,40 @@ describe('encryptedFiles', () => {
 });
 
 describe('pickFile', () => {
-  it('leaves no copy of a photo in the library or the cache', async () => {
-    contentsByPath.set('/tmp/photo.jpg', FILE.base64);
-    launchCamera.mockResolvedValue({ assets: [{ uri: 'file:///tmp/photo.jpg' }] });
+  it('does not save a photo to the library', async () => {
+    await takePhoto();
 
-    const file = await pickFile('camera');
+    expect(launchCamera.mock.lastCall[0].saveToPhotos).toBe(false);
+  });
+
+  it('leaves no copy of a photo after deleteCopy', async () => {
+    const file = await takePhoto();
+
     await file.deleteCopy();
 
-    expect(launchCamera).toHaveBeenCalledWith(expect.objectContaining({ saveToPhotos: false }));
     expect(contentsByPath.size).toBe(0);
+  });
+
+  it.each([
+    ['camera', launchCamera],
+    ['library', launchImageLibrary],
+  ])('requests a re-encoded photo from the %s', async (source, launchPicker) => {
+    launchPicker.mockResolvedValue({ didCancel: true });
+
+    await pickFile(source);
+
+    expect(launchPicker.mock.lastCall[0]).toMatchObject({
+      assetRepresentationMode: 'compatible',
+      maxHeight: 2048,
+      maxWidth: 2048,
+      quality: 0.8,
+    });
+  });
+
+  it('rejects with the error code of the image picker', async () => {
+    launchCamera.mockResolvedValue({ errorCode: 'camera_unavailable' });
+
+    await expect(pickFile('camera')).rejects.toThrow('errorCode camera_unavailable');
   });
 
   it('reads a document through its local copy', async () => {
@@ -124,25 +168,65 @@ describe('pickFile', () => {
   );
 });
 
-it('shares a local file with a safe name and deletes it afterwards', async () => {
-  await shareFile(FILE);
-  expect(Share.open.mock.lastCall[0].url).toMatch(/^file:\/\/\/cache\/.+\/Plan%201-2%20%233\.pdf$/);
+describe('shareFile', () => {
+  it('passes a local file with a safe name', async () => {
+    await shareFile(FILE);
 
-  await jest.runOnlyPendingTimersAsync();
-
-  expect(contentsByPath.size).toBe(0);
-});
-
-it('shows a PDF from a local file and deletes it on close', async () => {
-  render(<PdfView file={FILE} onError={jest.fn()} />);
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  expect(Pdf.mock.lastCall[0]).toMatchObject({
-    source: { uri: `file://${[...contentsByPath.keys()][0]}` },
-    trustAllCerts: false,
+    expect(Share.open.mock.lastCall[0].url).toMatch(
+      /^file:\/\/\/cache\/.+\/Plan%201-2%20%233\.pdf$/,
+    );
   });
 
-  screen.unmount();
-  await jest.advanceTimersByTimeAsync(0);
+  it.each([{ failOnCancel: false }, { useInternalStorage: true }])('passes %j', async (option) => {
+    await shareFile(FILE);
 
-  expect(contentsByPath.size).toBe(0);
+    expect(Share.open.mock.lastCall[0]).toMatchObject(option);
+  });
+
+  it.each([
+    { elapsedMs: 0, expectedFileCount: 0, platform: 'ios' },
+    { elapsedMs: 599_000, expectedFileCount: 1, platform: 'android' },
+    { elapsedMs: 600_000, expectedFileCount: 0, platform: 'android' },
+  ])(
+    'keeps $expectedFileCount file on $platform after $elapsedMs ms',
+    async ({ elapsedMs, expectedFileCount, platform }) => {
+      Platform.OS = platform;
+      await shareFile(FILE);
+
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(contentsByPath.size).toBe(expectedFileCount);
+    },
+  );
+});
+
+describe('PdfView', () => {
+  it('shows a local file', async () => {
+    const { pdfProps } = await renderPdf();
+
+    expect(pdfProps.source).toEqual({ uri: `file://${[...contentsByPath.keys()][0]}` });
+  });
+
+  it('does not trust all certificates', async () => {
+    const { pdfProps } = await renderPdf();
+
+    expect(pdfProps.trustAllCerts).toBe(false);
+  });
+
+  it('reports a document that cannot be rendered', async () => {
+    const { onError, pdfProps } = await renderPdf();
+
+    pdfProps.onError(new Error('invalid document'));
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('deletes the file when it unmounts', async () => {
+    await renderPdf();
+
+    screen.unmount();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(contentsByPath.size).toBe(0);
+  });
 });

@@ -43,10 +43,17 @@ it('rejects if the secret was not stored', async () => {
   await expect(keychain.writeSecret('secret', 'Unlock')).rejects.toThrow('returned false');
 });
 
-it('reads the secret with a prompt that accepts the passcode', async () => {
+it('returns the stored secret', async () => {
   getGenericPassword.mockResolvedValue({ password: 'secret' });
 
   expect(await keychain.readSecret('Unlock')).toEqual({ secret: 'secret', status: 'success' });
+});
+
+it('reads with a prompt that accepts the passcode', async () => {
+  getGenericPassword.mockResolvedValue({ password: 'secret' });
+
+  await keychain.readSecret('Unlock');
+
   expect(getGenericPassword).toHaveBeenCalledWith(PROMPT_OPTIONS);
 });
 
@@ -56,16 +63,25 @@ it('reports a missing item', async () => {
   expect(await keychain.readSecret('Unlock')).toEqual({ status: 'missing' });
 });
 
-it.each([
+describe.each([
   ['E_AUTH_CANCELED', 'cancelled'],
   ['E_AUTH_INVALIDATED', 'failed'],
   ['E_BIOMETRIC_LOCKOUT', 'failed'],
   ['E_STORAGE_ACCESS_ERROR', 'failed'],
-])('maps %s to %s and keeps the item', async (code, status) => {
-  getGenericPassword.mockRejectedValue(Object.assign(new Error('native error'), { code }));
+])('the read error %s', (code, status) => {
+  beforeEach(() => {
+    getGenericPassword.mockRejectedValue(Object.assign(new Error('native error'), { code }));
+  });
 
-  expect(await keychain.readSecret('Unlock')).toEqual({ status });
-  expect(resetGenericPassword).not.toHaveBeenCalled();
+  it(`maps to ${status}`, async () => {
+    expect(await keychain.readSecret('Unlock')).toEqual({ status });
+  });
+
+  it('keeps the item', async () => {
+    await keychain.readSecret('Unlock');
+
+    expect(resetGenericPassword).not.toHaveBeenCalled();
+  });
 });
 
 it('deletes the item of the same service', async () => {

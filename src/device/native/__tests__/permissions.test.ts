@@ -70,6 +70,16 @@ it('can request again on iOS after "Ask Next Time" was chosen in Settings', asyn
 });
 
 it('requests alerts and sounds for notifications', async () => {
-  expect(await permissions.request('notifications')).toBe('granted');
+  await permissions.request('notifications');
+
   expect(requestNotifications).toHaveBeenCalledWith(['alert', 'sound']);
+});
+
+it.each([
+  ['granted', 'granted'],
+  ['blocked', 'denied'],
+])('maps the notification status %s to %s', async (status, expectedState) => {
+  requestNotifications.mockResolvedValueOnce({ settings: {}, status });
+
+  expect(await permissions.request('notifications')).toBe(expectedState);
 });
