@@ -4,7 +4,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import type { Entry } from '@/domain/types';
+import type { LocalEntry } from '@/domain/types';
 import type { ScreenProps } from '@/navigation/types';
 
 import { Button, Card, Divider, IconButton, Row, Typography } from '@/components/atoms';
@@ -38,13 +38,21 @@ export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetai
   const refresh = useRefresh();
   useLogCaseView(entry?.caseId);
 
-  async function confirmDeletion(target: Entry): Promise<void> {
+  function describeDeletion(target: LocalEntry): string {
+    // The server keeps the revisions of a deleted entry, but it has none of a refused new one.
+    if (isLocalOnly && target.syncState === 'failed') {
+      return t('entries.discardNewMessage');
+    }
+    return t(target.appointmentId ? 'entries.deleteLinkedMessage' : 'entries.deleteMessage', {
+      duration: formatDuration(target.durationMinutes),
+    });
+  }
+
+  async function confirmDeletion(target: LocalEntry): Promise<void> {
     const isConfirmed = await confirm({
       confirmLabel: t('common.delete'),
       isDestructive: true,
-      message: t(target.appointmentId ? 'entries.deleteLinkedMessage' : 'entries.deleteMessage', {
-        duration: formatDuration(target.durationMinutes),
-      }),
+      message: describeDeletion(target),
       title: t('entries.deleteTitle'),
     });
     if (isConfirmed && attemptWrite(() => deleteEntry(target))) {
