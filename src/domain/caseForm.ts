@@ -12,6 +12,7 @@ const MAX_ASSIGNED_WORKERS = 50;
 const MAX_GOAL_LENGTH = 500;
 const MAX_GRANTED_HOURS = 31 * 24;
 const MAX_RATE_EUROS = 1000;
+const MIN_RATE_EUROS = 1;
 
 /** In the order of the Social Code. */
 export const HELP_TYPES = [
@@ -38,10 +39,9 @@ const periodSchema = z.object({
     (minutes) => minutes > 0 && minutes <= MAX_GRANTED_HOURS * 60,
     `granted_hours_range:${MAX_GRANTED_HOURS}`,
   ),
-  rateCents: amountInputSchema.refine(
-    (cents) => cents <= MAX_RATE_EUROS * 100,
-    `period_rate_range:${MAX_RATE_EUROS}`,
-  ),
+  rateCents: amountInputSchema
+    .refine((cents) => cents >= MIN_RATE_EUROS * 100, `period_rate_too_low:${MIN_RATE_EUROS}`)
+    .refine((cents) => cents <= MAX_RATE_EUROS * 100, `period_rate_range:${MAX_RATE_EUROS}`),
   startDate: z.string().min(1, 'required'),
 });
 

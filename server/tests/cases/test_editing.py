@@ -63,6 +63,8 @@ async def test_only_managers_see_rates(manager_client, case_lead_client, case):
             "periods_overlap",
         ),
         ({"approvalPeriods": [build_period("2027-02-01", "2027-01-31")]}, "period_reversed"),
+        ({"approvalPeriods": [build_period(rateCents=0)]}, "invalid_input"),
+        ({"approvalPeriods": [build_period(rateCents=99)]}, "invalid_input"),
         ({"assignedWorkerIds": [str(uuid4()) for _ in range(51)]}, "invalid_input"),
         ({"name": "  "}, "invalid_input"),
     ],

@@ -39,6 +39,8 @@ it.each([
   ['granted_hours_range:744', [{ ...PERIOD, grantedMinutesPerMonth: '0' }]],
   ['hours_invalid', [{ ...PERIOD, grantedMinutesPerMonth: '' }]],
   ['period_rate_range:1000', [{ ...PERIOD, rateCents: '1000,01' }]],
+  ['period_rate_too_low:1', [{ ...PERIOD, rateCents: '0' }]],
+  ['period_rate_too_low:1', [{ ...PERIOD, rateCents: '0,99' }]],
   ['required', [{ ...PERIOD, endDate: '' }]],
 ])('reports %s for approval periods', (expectedCode, approvalPeriods) => {
   expect(parseForm({ approvalPeriods }).error.issues).toMatchObject([{ message: expectedCode }]);

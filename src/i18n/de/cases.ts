@@ -65,6 +65,7 @@ export const cases: typeof en.cases = {
     help_type_required: 'Bitte wähle eine Hilfeart.',
     member_inactive: 'Ein gewähltes Teammitglied wurde deaktiviert.',
     period_rate_range: 'Gib höchstens {{limit}} € pro Stunde ein.',
+    period_rate_too_low: 'Gib mindestens {{limit}} € pro Stunde ein.',
     period_reversed: 'Das Ende liegt vor dem Beginn.',
     periods_overlap: 'Dieser Tag gehört schon zu einem anderen Zeitraum.',
     too_many_workers: 'Wähle höchstens {{limit}} Fachkräfte.',

@@ -62,6 +62,7 @@ export const cases = {
     help_type_required: 'Please choose a type of help.',
     member_inactive: 'A chosen team member has been deactivated.',
     period_rate_range: 'Enter at most €{{limit}} per hour.',
+    period_rate_too_low: 'Enter at least €{{limit}} per hour.',
     period_reversed: 'The end is before the start.',
     periods_overlap: 'This day already belongs to another period.',
     too_many_workers: 'Choose at most {{limit}} care workers.',

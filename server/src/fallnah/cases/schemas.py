@@ -13,6 +13,8 @@ MAX_ASSIGNED_WORKERS = 50
 MAX_APPROVAL_PERIODS = 100
 MAX_GOALS = 100
 MAX_GRANTED_MINUTES = 31 * 24 * 60
+# Keeps the amount of every invoice position above zero.
+MIN_RATE_CENTS = 100
 MAX_RATE_CENTS = 100_000
 
 
@@ -20,7 +22,7 @@ class ApprovalPeriodRequest(ApiModel):
     start_date: LocalDate
     end_date: LocalDate
     granted_minutes_per_month: int = Field(ge=1, le=MAX_GRANTED_MINUTES)
-    rate_cents: int = Field(ge=0, le=MAX_RATE_CENTS)
+    rate_cents: int = Field(ge=MIN_RATE_CENTS, le=MAX_RATE_CENTS)
 
 
 class GoalRequest(ApiModel):
