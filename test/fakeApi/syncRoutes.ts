@@ -1,6 +1,7 @@
 import type { Appointment, CaseFile } from '@/domain/types';
 
-import { addMonths, getCurrentDate, toMonth } from '@/domain/calendar';
+import { getScheduleWindow } from '@/domain/appointments';
+import { addMonths, getCurrentDate, toLocalDate, toMonth } from '@/domain/calendar';
 
 import { ORGANISATION } from '../factories';
 import { canOpenCase, canReadEntry, type FakeDatabase, isCaseMember } from './database';
@@ -33,19 +34,29 @@ function listAppointments(
 export const syncRoutes: Record<string, RouteHandler> = {
   'GET /cases/{id}': (request) =>
     buildCaseResponse(request.database, authorizeCase(request, request.pathIds[0])),
-  'GET /cases/{id}/appointments': ({ database, pathIds }) => ({
-    items: listAppointments(database, ({ caseId }) => caseId === pathIds[0]),
-  }),
+  'GET /cases/{id}/appointments'(request) {
+    const { database, pathIds, user } = request;
+    const caseFile = authorizeCase(request, pathIds[0]);
+    return {
+      items: listAppointments(
+        database,
+        ({ caseId, workerId }) =>
+          caseId === caseFile.id && (user.role !== 'worker' || workerId === user.id),
+      ),
+    };
+  },
   'GET /sync/snapshot'({ database, user }) {
     const entriesFrom = `${addMonths(toMonth(getCurrentDate()), -1)}-01`;
     const cases = [...database.cases.values()].filter(
       (caseFile) => caseFile.status !== 'archived' && canOpenCase(user, caseFile),
     );
     const caseIds = new Set(cases.map(({ id }) => id));
+    const { lastDate } = getScheduleWindow(getCurrentDate());
     return {
       appointments: listAppointments(
         database,
-        ({ caseId, workerId }) => workerId === user.id && caseIds.has(caseId),
+        ({ caseId, start, workerId }) =>
+          workerId === user.id && caseIds.has(caseId) && toLocalDate(start) <= lastDate,
       ),
       cases: cases.map((caseFile) => buildCaseResponse(database, caseFile)),
       clock: { openSession: null, sessions: [], unclosedSessions: [] },

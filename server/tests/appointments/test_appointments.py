@@ -214,3 +214,19 @@ async def test_case_list_reaches_the_end_of_a_52_week_series(manager_client, cas
     response = await manager_client.get(f"/cases/{case.id}/appointments")
 
     assert [item["id"] for item in response.json()["items"]] == [str(appointment.id)]
+
+
+async def test_worker_lists_an_own_appointment_beyond_the_snapshot(worker_client, case, worker):
+    appointment = await create_appointment(
+        case, worker, get_current_instant() + dt.timedelta(weeks=52)
+    )
+
+    response = await worker_client.get(f"/cases/{case.id}/appointments")
+
+    assert [item["id"] for item in response.json()["items"]] == [str(appointment.id)]
+
+
+async def test_worker_lists_no_appointment_of_a_colleague(other_worker_client, appointment, case):
+    response = await other_worker_client.get(f"/cases/{case.id}/appointments")
+
+    assert response.json()["items"] == []

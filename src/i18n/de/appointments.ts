@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const appointments: typeof en.appointments = {
   beyondWindow:
-    'Termine in mehr als 8 Wochen werden jetzt gespeichert und erscheinen 8 Wochen vorher in der App.',
+    'Termine in mehr als 8 Wochen findest du im Fall unter „Termine“. Unter „Heute“ erscheinen sie 8 Wochen vorher.',
   cancellationEffect:
     'Der Termin braucht dann keinen Eintrag und bucht keine Stunden. Du kannst ihn später wiederherstellen.',
   cancelled: {
@@ -17,6 +17,8 @@ export const appointments: typeof en.appointments = {
   },
   incomplete:
     'Die Termine deines Teams ließen sich nicht laden. Die Liste ist vielleicht unvollständig.',
+  laterVisitsMissing:
+    'Termine in mehr als 8 Wochen ließen sich nicht laden. Die Liste ist vielleicht unvollständig.',
   menu: 'Termin um {{time}} verschieben oder absagen',
   move: 'Termin ändern',
   notMet: {

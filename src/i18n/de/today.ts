@@ -21,10 +21,14 @@ export const today: typeof en.today = {
   draftsToFinish_other: '{{count}} offene Entwürfe',
   emptyDayTitle: 'Keine Termine an diesem Tag',
   emptyTitle: 'Heute keine Termine',
+  laterVisits: {
+    action: 'Spätere Termine',
+    hint: 'Auf deinem Handy sind die nächsten 8 Wochen. Mit Verbindung kannst du spätere Termine je Fall ansehen und ändern.',
+  },
   newEntryHint: 'Besuch, Telefonat oder Gespräch dokumentieren',
   nextVisit: {
     later: 'Dein nächster Termin ist am {{date}} um {{time}} Uhr.',
-    none: 'Es steht kein Termin an.',
+    none: 'Bis zum {{date}} steht kein Termin an.',
     today: 'Dein nächster Termin ist heute um {{time}} Uhr.',
     tomorrow: 'Dein nächster Termin ist morgen um {{time}} Uhr.',
   },

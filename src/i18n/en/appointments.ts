@@ -1,6 +1,6 @@
 export const appointments = {
   beyondWindow:
-    'Visits more than 8 weeks ahead are saved now and appear in the app 8 weeks before their date.',
+    'Visits more than 8 weeks ahead are listed under Appointments in the case. They appear on Today 8 weeks before their date.',
   cancellationEffect: 'The visit then needs no entry and books no hours. You can restore it later.',
   cancelled: {
     action: 'Mark as cancelled',
@@ -13,6 +13,8 @@ export const appointments = {
     worker_not_assigned: 'The chosen care worker is not assigned to this case.',
   },
   incomplete: 'Your colleagues’ visits could not be loaded. The list may be incomplete.',
+  laterVisitsMissing:
+    'Visits more than 8 weeks ahead could not be loaded. The list may be incomplete.',
   menu: 'Move or cancel the {{time}} visit',
   move: 'Move or change visit',
   notMet: {

@@ -19,10 +19,14 @@ export const today = {
   draftsToFinish_other: '{{count}} drafts to finish',
   emptyDayTitle: 'No appointments on this day',
   emptyTitle: 'No appointments today',
+  laterVisits: {
+    action: 'Show later visits',
+    hint: 'Your phone holds the next 8 weeks. With a connection, you can see and change later visits for each case.',
+  },
   newEntryHint: 'Document a visit, a call or a meeting',
   nextVisit: {
     later: 'Your next visit is on {{date}} at {{time}}.',
-    none: 'No upcoming visit is planned.',
+    none: 'No visit is planned up to {{date}}.',
     today: 'Your next visit is today at {{time}}.',
     tomorrow: 'Your next visit is tomorrow at {{time}}.',
   },

@@ -14,8 +14,8 @@ import {
   StackHeader,
   StatePanel,
 } from '@/components/molecules';
-import { NoAccessPanel, QueryFallback } from '@/components/organisms';
-import { ListScreen, ScrollScreen } from '@/components/templates';
+import { QueryFallback } from '@/components/organisms';
+import { ListScreen } from '@/components/templates';
 import { selectEligibleWorkers } from '@/domain/appointmentForm';
 import { hasStarted } from '@/domain/appointments';
 import { toLocalDate } from '@/domain/calendar';
@@ -37,29 +37,22 @@ export function CaseAppointmentsScreen({
 }: ScreenProps<'CaseAppointments'>): ReactNode {
   const { caseId } = route.params;
   const { t } = useTranslation();
-  const { casesById, isManager, members, membersById } = useWorkingSet();
+  const { casesById, isManager, members, membersById, user } = useWorkingSet();
   const { appointments, query } = useCaseSchedule(caseId);
   const { entries } = useCaseEntries(caseId);
   const refresh = useRefresh();
   const now = useNow();
   const [period, setPeriod] = useState(route.params.period ?? 'upcoming');
-  useLogCaseView(isManager ? caseId : undefined);
-
-  const header = <StackHeader title={t('appointments.title')} />;
-  if (!isManager) {
-    return (
-      <ScrollScreen header={header}>
-        <NoAccessPanel />
-      </ScrollScreen>
-    );
-  }
+  useLogCaseView(caseId);
 
   const caseFile = casesById.get(caseId);
   const rows =
     period === 'upcoming'
       ? appointments.filter((appointment) => !hasStarted(appointment, now))
       : appointments.filter((appointment) => hasStarted(appointment, now)).reverse();
-  const isIncomplete = rows.length > 0 && !query.data && !query.isFetching;
+  // A care worker's past visits are all in the snapshot.
+  const needsServerList = isManager || period === 'upcoming';
+  const isIncomplete = needsServerList && rows.length > 0 && !query.data && !query.isFetching;
 
   return (
     <ListScreen
@@ -83,16 +76,17 @@ export function CaseAppointmentsScreen({
             onPress={() =>
               navigation.navigate('AppointmentEditor', {
                 caseId,
-                workerId: selectEligibleWorkers(members, caseFile)[0]?.id,
+                workerId: isManager ? selectEligibleWorkers(members, caseFile)[0]?.id : user.id,
               })
             }
           />
         )
       }
-      header={header}
+      header={<StackHeader title={t('appointments.title')} />}
       keyExtractor={({ id }) => id}
       listFooter={
-        rows.length > 0 && (
+        rows.length > 0 &&
+        query.data && (
           <Typography centered color="muted" variant="caption">
             {t(`appointments.${period}.window`)}
           </Typography>
@@ -107,7 +101,7 @@ export function CaseAppointmentsScreen({
             hidesUpcomingBadge
             now={now}
             title={formatRelativeDate(toLocalDate(item.start))}
-            workerName={membersById.get(item.workerId)?.displayName}
+            workerName={isManager ? membersById.get(item.workerId)?.displayName : undefined}
           />
         </CardSegment>
       )}
@@ -127,7 +121,7 @@ export function CaseAppointmentsScreen({
         <Notice
           action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
           icon={CloudOff}
-          message={t('appointments.incomplete')}
+          message={t(isManager ? 'appointments.incomplete' : 'appointments.laterVisitsMissing')}
         />
       )}
     </ListScreen>

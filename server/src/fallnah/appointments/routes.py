@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from fallnah.access.authorization import authorize_case
 from fallnah.appointments import service
 from fallnah.appointments.schemas import AppointmentList, AppointmentRequest, AppointmentResponse
-from fallnah.auth.dependencies import CurrentCaller, CurrentManager
+from fallnah.auth.dependencies import CurrentCaller
 from fallnah.database import DatabaseSession
 
 router = APIRouter(tags=["appointments"])
@@ -21,7 +21,7 @@ async def save_appointment(
 
 @router.get("/cases/{case_id}/appointments")
 async def list_case_appointments(
-    case_id: UUID, session: DatabaseSession, caller: CurrentManager
+    case_id: UUID, session: DatabaseSession, caller: CurrentCaller
 ) -> AppointmentList:
     case = await authorize_case(session, caller, case_id, "view")
     return await service.list_case_appointments(session, case)

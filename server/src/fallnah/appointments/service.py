@@ -84,10 +84,9 @@ async def validate_worker(
 
 
 async def list_case_appointments(session: AsyncSession, case: AuthorizedCase) -> AppointmentList:
-    appointments = await load_appointments(
-        session,
-        case.caller,
-        Appointment.case_id == case.id,
-        build_case_schedule_filter(case.caller.timezone),
-    )
-    return AppointmentList(items=appointments)
+    """List every worker's appointments for a manager, and only the caller's own otherwise."""
+    caller = case.caller
+    conditions = [Appointment.case_id == case.id, build_case_schedule_filter(caller.timezone)]
+    if not caller.is_manager:
+        conditions.append(Appointment.worker_id == caller.id)
+    return AppointmentList(items=await load_appointments(session, caller, *conditions))
