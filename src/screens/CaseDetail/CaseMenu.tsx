@@ -17,6 +17,7 @@ import { ActionSheet, type SheetAction } from '@/components/organisms';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
+import { AppointmentsButton } from '../CaseAppointments/AppointmentsButton';
 import { StatusChangeSheet } from './StatusChangeSheet';
 
 type Props = { caseFile: CaseFile };
@@ -41,7 +42,7 @@ export function CaseMenu({ caseFile }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [pendingChange, setPendingChange] = useState<StatusChange>();
   if (!isManager) {
-    return null;
+    return <AppointmentsButton caseId={caseId} />;
   }
 
   const editAction = {

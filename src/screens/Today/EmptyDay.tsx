@@ -6,11 +6,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { StatePanel } from '@/components/molecules';
-import { findNextAppointment, getScheduleWindow } from '@/domain/appointments';
+import { findNextAppointment } from '@/domain/appointments';
 import { countDaysBetween, toLocalDate, toLocalTime } from '@/domain/calendar';
+import { useSyncedWindow } from '@/hooks/appointments/useSyncedWindow';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { formatDate } from '@/i18n/format';
 
+import { LaterVisitsPanel } from './LaterVisitsPanel';
 import { NoCasesPanel } from './NoCasesPanel';
 
 type Props = {
@@ -25,12 +27,12 @@ export function EmptyDay({ date, hasActiveCase, hasOpenWork, now, onPlanVisit }:
   const { t } = useTranslation();
   const { appointments } = useWorkingSet();
   const today = toLocalDate(now);
-  const { firstDate, lastDate } = getScheduleWindow(today);
+  const { firstDate, lastDate } = useSyncedWindow(today);
 
   function describeNextVisit(): string {
     const start = findNextAppointment(appointments, now)?.start;
     if (!start) {
-      return t('today.nextVisit.none');
+      return t('today.nextVisit.none', { date: formatDate(lastDate, 'dayMonth') });
     }
     const nextDate = toLocalDate(start);
     const day = (['today', 'tomorrow'] as const)[countDaysBetween(today, nextDate)] ?? 'later';
@@ -40,6 +42,9 @@ export function EmptyDay({ date, hasActiveCase, hasOpenWork, now, onPlanVisit }:
     });
   }
 
+  if (date > lastDate && hasActiveCase) {
+    return <LaterVisitsPanel />;
+  }
   if (date < firstDate || date > lastDate) {
     return (
       <StatePanel

@@ -44,7 +44,7 @@ export function WeekStrip({
   today,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { firstDate, lastDate } = getScheduleWindow(today);
+  const { firstDate } = getScheduleWindow(today);
   const weekDates = listWeekDates(selectedDate);
   const weekStart = getWeekStart(selectedDate);
   const openDates = listVisitDates(openAppointments, weekStart);
@@ -72,7 +72,6 @@ export function WeekStrip({
           onPress={() => onSelectDate(addDays(selectedDate, -DAYS_PER_WEEK))}
         />
         <IconButton
-          disabled={weekDates.includes(lastDate)}
           icon={ChevronRight}
           label={t('today.nextWeek')}
           onPress={() => onSelectDate(addDays(selectedDate, DAYS_PER_WEEK))}
