@@ -14,6 +14,10 @@ export class ApiProxy {
   activeRequestCount = 0;
   /** Response fields with these names become an empty list or zero. */
   emptyFields: string[] = [];
+  /** Lets the mode apply to the snapshot too, which is otherwise always forwarded. */
+  interceptsSnapshot = false;
+  /** Each function rewrites the response fields with its name. */
+  rewriters: Record<string, (value: never) => unknown> = {};
   private heldRoutes: Route[] = [];
   private mode: Mode = 'forward';
   private readonly replacements: Record<string, string>;
@@ -27,7 +31,8 @@ export class ApiProxy {
     if (url.includes('/dev/')) {
       return route.fallback();
     }
-    if (this.mode === 'forward' || url.endsWith('/sync/snapshot')) {
+    const isExempt = url.endsWith('/sync/snapshot') && !this.interceptsSnapshot;
+    if (this.mode === 'forward' || isExempt) {
       return this.forwardRequest(route);
     }
     if (this.mode === 'loading') {
@@ -46,6 +51,9 @@ export class ApiProxy {
   private rewriteField(name: string, value: unknown) {
     if (this.emptyFields.includes(name)) {
       return Array.isArray(value) ? [] : 0;
+    }
+    if (Object.hasOwn(this.rewriters, name)) {
+      return this.rewriters[name](value as never);
     }
     return typeof value === 'string' ? (this.replacements[value] ?? value) : value;
   }

@@ -38,7 +38,10 @@ export class CapturePhone extends Phone {
     await this.page.getByText(this.translateText(text)).filter({ visible: true }).last().waitFor();
   }
 
-  async startApp(role: DemoRole | undefined) {
+  async startApp(
+    role: DemoRole | undefined,
+    expectedText = role ? 'common.tabs.Cases' : 'auth.scanTitle',
+  ) {
     const { page } = this;
     const { colorScheme, language, textScale, viewport } = this.variant;
     await page.setViewportSize(viewport);
@@ -50,7 +53,7 @@ export class CapturePhone extends Phone {
       'plain/preferences': JSON.stringify({ language }),
     };
     await page.evaluate((args) => globalThis.resetPhone(...args), [storage, { textScale }]);
-    await this.waitForText(role ? 'common.tabs.Cases' : 'auth.scanTitle');
+    await this.waitForText(expectedText);
   }
 
   async waitUntilLoaded() {

@@ -103,6 +103,22 @@ test('every screen has a scenario', () => {
   );
 });
 
+// The first sync precedes the navigator, so it has no route and no step leads to it.
+for (const [variantName, variant] of Object.entries(VARIANTS)) {
+  test(`FirstSync: ${variantName}`, async ({ page }) => {
+    const phone = new CapturePhone(page, variant);
+    phone.api.interceptsSnapshot = true;
+    await phone.api.setMode('loading');
+    await phone.startApp('worker', 'common.appName');
+    await phone.getSkeleton().waitFor();
+    await phone.saveCapture(`FirstSync-loading.${variantName}`);
+
+    await phone.api.setMode('error');
+    await phone.waitForText('common.loadFailed');
+    await phone.saveCapture(`FirstSync-error.${variantName}`);
+  });
+}
+
 for (const scenario of SCENARIOS) {
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     test(`${scenario.name}: ${variantName}`, async ({ page }) => {

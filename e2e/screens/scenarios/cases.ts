@@ -1,8 +1,14 @@
-import { fillField, type Scenario, waitForText } from './scenario';
+import { fillField, runStep, type Scenario, type Step, waitForText } from './scenario';
 
 export const CASE_DETAIL = ['common.tabs.Cases', 'Yılmaz'];
 const ARCHIVE = ['common.tabs.Cases', 'cases.archive.title'];
 const SERVICE_RECORD = [...CASE_DETAIL, 'cases.serviceRecord'];
+
+/** One step, because the editor requests the offices when it opens and the picker shows the result. */
+const openOfficePicker: Step = async (phone) => {
+  await runStep(phone, 'cases.editor.editTitle');
+  await runStep(phone, `${phone.translateText('organisation.offices.field')}:`);
+};
 
 export const caseScenarios: Scenario[] = [
   {
@@ -50,6 +56,13 @@ export const caseScenarios: Scenario[] = [
     name: 'CaseEditor',
     role: 'admin',
     steps: [...CASE_DETAIL, 'common.moreActions', 'cases.editor.editTitle'],
+  },
+  // Case detail has loaded the case before the editor opens, so only the offices can be missing.
+  {
+    hasRequestStates: true,
+    name: 'CaseEditor-offices',
+    role: 'admin',
+    steps: [...CASE_DETAIL, 'common.moreActions', openOfficePicker],
   },
   {
     empty: { fields: ['entries', 'items'], text: 'cases.goal.noEntriesHint' },

@@ -47,6 +47,13 @@ export const documentationScenarios: Scenario[] = [
     ],
   },
   { name: 'EntryDetail', role: 'worker', steps: ENTRY_DETAIL },
+  // A manager's snapshot has no entries of other people's cases, so this one needs a request.
+  {
+    hasRequestStates: true,
+    name: 'EntryDetail-uncached',
+    role: 'admin',
+    steps: ['common.tabs.Billing', 'Nowak', '16:00'],
+  },
   {
     empty: { fields: ['appointments', 'items'], text: 'appointments.upcoming.empty' },
     hasOfflineState: true,

@@ -1,4 +1,5 @@
 import type { PhoneState } from '../../../dev/phoneState';
+import type { ApiProxy } from '../apiProxy';
 import type { CapturePhone } from '../capturePhone';
 import type { DemoRole } from '../settings';
 
@@ -27,6 +28,16 @@ export function setPhoneState(changes: Partial<PhoneState>): Step {
 
 export function fillField(labelKey: string, value: string): Step {
   return (phone) => phone.fillField(phone.translateText(labelKey), value);
+}
+
+/** Applies rewriters to every later response, and reconnects to refetch the loaded ones. */
+export function rewriteResponses(rewriters: ApiProxy['rewriters']): Step {
+  return async (phone) => {
+    phone.api.rewriters = rewriters;
+    await phone.setState({ network: 'offline' });
+    await phone.setState({ network: 'online' });
+    await phone.waitUntilLoaded();
+  };
 }
 
 export function waitForText(text: string): Step {

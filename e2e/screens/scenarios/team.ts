@@ -1,4 +1,4 @@
-import type { Scenario } from './scenario';
+import { rewriteResponses, type Scenario, waitForText } from './scenario';
 
 export const MEMBER_DETAIL = ['common.tabs.Team', 'Brandt'];
 const SETTINGS = ['common.tabs.Team', 'team.settings'];
@@ -12,6 +12,21 @@ export const teamScenarios: Scenario[] = [
     name: 'Team',
     role: 'admin',
     steps: ['common.tabs.Team'],
+  },
+  {
+    name: 'Team-one-member',
+    role: 'admin',
+    steps: [
+      rewriteResponses({
+        members: (members: { role: string }[]) => members.filter(({ role }) => role === 'admin'),
+        minutes: () => 0,
+        pendingInvites: () => [],
+        sites: () => [],
+        totalMinutes: () => 0,
+      }),
+      'common.tabs.Team',
+      waitForText('team.emptyTitle'),
+    ],
   },
   {
     hasOfflineState: true,
