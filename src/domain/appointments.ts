@@ -32,6 +32,10 @@ export function getCountdownMinutes(
   return startsSoon && needsDocumentation(appointment) ? minutes : undefined;
 }
 
+export function isPlanned(appointment: LocalAppointment, now: string): boolean {
+  return needsDocumentation(appointment) && !hasStarted(appointment, now);
+}
+
 export function sortByStart(appointments: LocalAppointment[]): LocalAppointment[] {
   return [...appointments].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
 }
@@ -62,9 +66,7 @@ export function findNextAppointment(
   appointments: LocalAppointment[],
   now: string,
 ): LocalAppointment | undefined {
-  return sortByStart(appointments).find(
-    (appointment) => needsDocumentation(appointment) && !hasStarted(appointment, now),
-  );
+  return sortByStart(appointments).find((appointment) => isPlanned(appointment, now));
 }
 
 type TimeSpan = { end: string; start: string };

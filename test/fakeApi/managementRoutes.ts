@@ -67,6 +67,7 @@ function buildTeamRoutes(
         totalMinutes: members.reduce((total, { minutes }) => total + minutes, 0),
       };
     },
+    'GET /team/unattended-visits': () => ({ items: [] }),
     'PATCH /members/{id}': ({ body, pathIds }) => updateMember(pathIds[0], body),
     'POST /invites'({ body: { displayName, role, targetWeeklyMinutes: weeklyMinutes } }) {
       const id = `member-${database.members.size}`;

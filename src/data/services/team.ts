@@ -8,6 +8,13 @@ export async function fetchTeam(api: ApiClient, month: string): Promise<Team> {
   return data;
 }
 
+export async function fetchUnattendedVisits(
+  api: ApiClient,
+): Promise<Schemas['UnattendedVisitList']> {
+  const { data } = await api.get<Schemas['UnattendedVisitList']>('/team/unattended-visits');
+  return data;
+}
+
 export async function createInvite(
   api: ApiClient,
   request: Schemas['InviteRequest'],

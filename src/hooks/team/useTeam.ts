@@ -4,7 +4,7 @@ import type { SignInCode, Team } from '@/domain/team';
 import type { Schemas } from '@/domain/types';
 
 import { queryKeys } from '@/data/queryKeys';
-import { createInvite, fetchTeam } from '@/data/services/team';
+import { createInvite, fetchTeam, fetchUnattendedVisits } from '@/data/services/team';
 
 import {
   type ManagementMutation,
@@ -17,6 +17,14 @@ export function useTeam(month: string): UseQueryResult<Team> {
   return useQuery({
     queryFn: () => fetchTeam(api, month),
     queryKey: queryKeys.team('months', month),
+  });
+}
+
+export function useUnattendedVisits(): UseQueryResult<Schemas['UnattendedVisitList']> {
+  const { api } = useUserSession();
+  return useQuery({
+    queryFn: () => fetchUnattendedVisits(api),
+    queryKey: queryKeys.team('unattendedVisits'),
   });
 }
 

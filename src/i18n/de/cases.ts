@@ -185,7 +185,11 @@ export const cases: typeof en.cases = {
   unassign: {
     action: 'Entfernen und speichern',
     effect:
-      'Du entfernst {{names}} aus diesem Fall. Entfernte Fachkräfte können ihn nicht mehr öffnen oder dokumentieren. Ihre geplanten Termine übergibst du unter „Termine“.',
+      'Du entfernst {{names}} aus diesem Fall. Entfernte Fachkräfte können ihn nicht mehr öffnen oder dokumentieren.',
+    plannedVisits_one:
+      '1 geplanter Termin hat dann keine Fachkraft mehr. Übergib ihn nach dem Speichern unter „Termine“ oder sage ihn ab.',
+    plannedVisits_other:
+      '{{count}} geplante Termine haben dann keine Fachkraft mehr. Übergib sie nach dem Speichern unter „Termine“ oder sage sie ab.',
     title: 'Aus dem Fall entfernen?',
   },
   usedHours: 'Geleistete Stunden',

@@ -22,7 +22,7 @@ export const team: typeof en.team = {
     action: 'Deaktivieren',
     done: '{{name}} ist deaktiviert',
     message:
-      '{{name}} wird abgemeldet und kann keine Fälle mehr öffnen. Einträge und Stunden bleiben erhalten.',
+      '{{name}} wird abgemeldet und kann keine Fälle mehr öffnen. Einträge und Stunden bleiben erhalten. Geplante Termine kannst du danach übergeben oder absagen.',
     title: '{{name}} deaktivieren?',
     undocumented_one:
       '1 Termin ist noch nicht dokumentiert. Der Eintrag wartet vielleicht auf dem Handy und könnte nicht mehr gesendet werden:',
@@ -126,6 +126,9 @@ export const team: typeof en.team = {
     weeklyHoursPlaceholder: 'z. B. 39 oder 19,5',
     workdays: 'Arbeitstage',
   },
+  unattendedVisits_one: '1 geplanter Termin hat keine Fachkraft. Übergib ihn oder sage ihn ab.',
+  unattendedVisits_other:
+    '{{count}} geplante Termine haben keine Fachkraft. Übergib sie oder sage sie ab.',
   withdrawal: {
     action: 'Einladung zurückziehen',
     done: 'Einladung für {{name}} zurückgezogen',

@@ -1,6 +1,15 @@
 export const appointments = {
   beyondWindow:
     'Visits more than 8 weeks ahead are listed under Appointments in the case. They appear on Today 8 weeks before their date.',
+  cancelAll: {
+    action_one: 'Cancel 1 visit',
+    action_other: 'Cancel {{count}} visits',
+    done_one: '1 visit cancelled',
+    done_other: '{{count}} visits cancelled',
+    effect: 'Cancelled visits need no entry and book no hours. Fallnah does not notify anyone.',
+    question_one: 'Cancel 1 visit?',
+    question_other: 'Cancel {{count}} visits?',
+  },
   cancellationEffect: 'The visit then needs no entry and books no hours. You can restore it later.',
   cancelled: {
     action: 'Mark as cancelled',
@@ -11,6 +20,16 @@ export const appointments = {
     series_ends_before_start: 'This date is before the first visit.',
     series_too_long: 'At most {{limit}} visits at once. Please choose an earlier date.',
     worker_not_assigned: 'The chosen care worker is not assigned to this case.',
+  },
+  handover: {
+    confirm: 'Hand over',
+    done_one: '1 visit handed over',
+    done_other: '{{count}} visits handed over',
+    effect_one: '{{name}} takes over the visit at the same time and place.',
+    effect_other: '{{name}} takes over the visits at the same times and places.',
+    question_one: 'Hand over 1 visit?',
+    question_other: 'Hand over {{count}} visits?',
+    title: 'Hand over to',
   },
   incomplete: 'Your colleagues’ visits could not be loaded. The list may be incomplete.',
   laterVisitsMissing:
@@ -25,6 +44,7 @@ export const appointments = {
   openCase: 'Open case',
   outsideApproval: 'The visit on {{date}} is outside the approval period.',
   overlap: 'Overlaps with {{name}} ({{span}}).',
+  ownTitle: 'My appointments',
   past: {
     empty: 'No recent visits',
     label: 'Past',
@@ -44,6 +64,12 @@ export const appointments = {
   seriesSummary_other:
     '{{count}} visits, the last on {{date}}. Each is moved or cancelled on its own.',
   title: 'Appointments',
+  unattended: {
+    action: 'Hand over or cancel',
+    notice_one: '{{name}} can no longer open this case but still has 1 planned visit.',
+    notice_other: '{{name}} can no longer open this case but still has {{count}} planned visits.',
+    worker: '{{name}} (no access)',
+  },
   upcoming: {
     empty: 'No visits planned',
     label: 'Upcoming',

@@ -180,7 +180,11 @@ export const cases = {
   unassign: {
     action: 'Remove and save',
     effect:
-      'You are removing {{names}} from this case. Care workers who are removed can no longer open or document it. Hand over their planned visits under Appointments.',
+      'You are removing {{names}} from this case. Care workers who are removed can no longer open or document it.',
+    plannedVisits_one:
+      '1 planned visit will have no care worker. After saving, hand it over or cancel it under Appointments.',
+    plannedVisits_other:
+      '{{count}} planned visits will have no care worker. After saving, hand them over or cancel them under Appointments.',
     title: 'Remove from this case?',
   },
   usedHours: 'Used hours',

@@ -19,7 +19,8 @@ export const team = {
   deactivation: {
     action: 'Deactivate',
     done: '{{name}} is deactivated',
-    message: '{{name}} is signed out and can no longer open any case. Entries and hours stay.',
+    message:
+      '{{name}} is signed out and can no longer open any case. Entries and hours stay. Any planned visits are then listed for you to hand over or cancel.',
     title: 'Deactivate {{name}}?',
     undocumented_one:
       '1 visit is not documented yet. Its entry may be waiting on the phone and could no longer be sent:',
@@ -122,6 +123,9 @@ export const team = {
     weeklyHoursPlaceholder: 'e.g. 39 or 19:30',
     workdays: 'Workdays',
   },
+  unattendedVisits_one: '1 planned visit has no care worker. Hand it over or cancel it.',
+  unattendedVisits_other:
+    '{{count}} planned visits have no care worker. Hand them over or cancel them.',
   withdrawal: {
     action: 'Withdraw invite',
     done: 'Invite for {{name}} withdrawn',

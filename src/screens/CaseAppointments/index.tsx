@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LocalAppointment } from '@/domain/types';
 import type { ScreenProps } from '@/navigation/types';
 
 import { Button, Typography } from '@/components/atoms';
@@ -17,7 +18,7 @@ import {
 import { QueryFallback } from '@/components/organisms';
 import { ListScreen } from '@/components/templates';
 import { selectEligibleWorkers } from '@/domain/appointmentForm';
-import { hasStarted } from '@/domain/appointments';
+import { hasStarted, isPlanned } from '@/domain/appointments';
 import { toLocalDate } from '@/domain/calendar';
 import { useCaseSchedule } from '@/hooks/appointments/useCaseSchedule';
 import { useLogCaseView } from '@/hooks/cases/useLogCaseView';
@@ -28,6 +29,7 @@ import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { formatRelativeDate } from '@/i18n/format';
 
 import { AppointmentItem } from '../Today/AppointmentItem';
+import { HandoverNotice } from './HandoverNotice';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
@@ -53,6 +55,20 @@ export function CaseAppointmentsScreen({
   // A care worker's past visits are all in the snapshot.
   const needsServerList = isManager || period === 'upcoming';
   const isIncomplete = needsServerList && rows.length > 0 && !query.data && !query.isFetching;
+  const eligibleWorkers = selectEligibleWorkers(members, caseFile);
+  const unattendedAppointments = rows.filter(
+    (appointment) =>
+      caseFile?.status === 'active' &&
+      isPlanned(appointment, now) &&
+      eligibleWorkers.every(({ id }) => id !== appointment.workerId),
+  );
+
+  function describeWorker(appointment: LocalAppointment): string | undefined {
+    const name = membersById.get(appointment.workerId)?.displayName;
+    return unattendedAppointments.includes(appointment)
+      ? t('appointments.unattended.worker', { name })
+      : name;
+  }
 
   return (
     <ListScreen
@@ -76,17 +92,17 @@ export function CaseAppointmentsScreen({
             onPress={() =>
               navigation.navigate('AppointmentEditor', {
                 caseId,
-                workerId: isManager ? selectEligibleWorkers(members, caseFile)[0]?.id : user.id,
+                workerId: isManager ? eligibleWorkers[0]?.id : user.id,
               })
             }
           />
         )
       }
-      header={<StackHeader title={t('appointments.title')} />}
+      header={<StackHeader title={t(isManager ? 'appointments.title' : 'appointments.ownTitle')} />}
       keyExtractor={({ id }) => id}
       listFooter={
         rows.length > 0 &&
-        query.data && (
+        query.data !== undefined && (
           <Typography centered color="muted" variant="caption">
             {t(`appointments.${period}.window`)}
           </Typography>
@@ -101,7 +117,7 @@ export function CaseAppointmentsScreen({
             hidesUpcomingBadge
             now={now}
             title={formatRelativeDate(toLocalDate(item.start))}
-            workerName={isManager ? membersById.get(item.workerId)?.displayName : undefined}
+            workerName={isManager ? describeWorker(item) : undefined}
           />
         </CardSegment>
       )}
@@ -124,6 +140,14 @@ export function CaseAppointmentsScreen({
           message={t(isManager ? 'appointments.incomplete' : 'appointments.laterVisitsMissing')}
         />
       )}
+      {[...new Set(unattendedAppointments.map(({ workerId }) => workerId))].map((workerId) => (
+        <HandoverNotice
+          appointments={unattendedAppointments.filter((visit) => visit.workerId === workerId)}
+          eligibleWorkers={eligibleWorkers}
+          key={workerId}
+          workerId={workerId}
+        />
+      ))}
     </ListScreen>
   );
 }

@@ -17,6 +17,7 @@ import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 import { useMember } from '@/hooks/team/useMember';
 import { formatMoney } from '@/i18n/format';
 
+import { UnattendedVisitList } from '../Team/UnattendedVisitList';
 import { AccessSection } from './AccessSection';
 import { MemberFigures } from './MemberFigures';
 import { MemberHeading } from './MemberHeading';
@@ -75,6 +76,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>): Reac
         />
       </CardList>
       <TargetSection isEditable={isEditable} member={member} />
+      <UnattendedVisitList memberId={member.id} />
       {isEditable ? (
         <AccessSection member={member} />
       ) : (

@@ -29,6 +29,7 @@ import { formatHours } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
 import { MemberRow } from './MemberRow';
+import { UnattendedVisitList } from './UnattendedVisitList';
 
 export function TeamScreen(): ReactNode {
   const { t } = useTranslation();
@@ -115,6 +116,7 @@ export function TeamScreen(): ReactNode {
           </Row>
         </Card>
       )}
+      <UnattendedVisitList />
       {sites.length === 0 && (
         <Notice
           action={{

@@ -1,17 +1,17 @@
 import datetime as dt
 from collections import defaultdict
 
-from sqlalchemy import Label, func, select
+from sqlalchemy import Label, and_, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
 from fallnah.access.log import log_access
 from fallnah.access.policy import build_case_filter
-from fallnah.appointments.queries import build_open_documentation_filter
+from fallnah.appointments.queries import IS_DOCUMENTED, build_open_documentation_filter
 from fallnah.dates import get_current_date, get_current_instant, get_month_bounds
 from fallnah.models.accounts import Invite, User
 from fallnah.models.appointments import Appointment
-from fallnah.models.cases import Case
+from fallnah.models.cases import Case, CaseAssignment
 from fallnah.models.time_tracking import Absence
 from fallnah.rows import convert_to_dicts, validate_rows
 from fallnah.team.hours import MEMBER_MINUTES, build_month_parameters
@@ -21,6 +21,8 @@ from fallnah.team.schemas import (
     MemberVisitList,
     TeamMember,
     TeamResponse,
+    UnattendedVisitCount,
+    UnattendedVisitList,
 )
 from fallnah.time_tracking.absences import build_overlap_filter, load_absences
 from fallnah.time_tracking.rules import find_target
@@ -112,3 +114,30 @@ async def list_undocumented_visits(
     visits = validate_rows(MemberVisit, rows)
     await log_access(session, caller, {visit.case_id for visit in visits}, "view")
     return MemberVisitList(items=visits)
+
+
+async def list_unattended_visits(session: AsyncSession, caller: Caller) -> UnattendedVisitList:
+    """Count the planned visits whose worker can no longer open their case.
+
+    The result holds ids and counts but no case content, so it writes no access log.
+    """
+    is_assigned = exists().where(
+        CaseAssignment.case_id == Case.id, CaseAssignment.worker_id == User.id
+    )
+    is_outside_case = and_(User.role == "worker", User.id != Case.case_lead_id, ~is_assigned)
+    rows = await session.execute(
+        select(Appointment.case_id, Appointment.worker_id, func.count().label("visit_count"))
+        .join_from(Appointment, Case)
+        .join(User, User.id == Appointment.worker_id)
+        .where(
+            build_case_filter(caller),
+            Case.status == "active",
+            Appointment.start > get_current_instant(),
+            Appointment.cancellation.is_(None),
+            or_(~User.active, is_outside_case),
+            ~IS_DOCUMENTED,
+        )
+        .group_by(Appointment.case_id, Appointment.worker_id)
+        .order_by(func.min(Appointment.start), Appointment.case_id, Appointment.worker_id)
+    )
+    return UnattendedVisitList(items=validate_rows(UnattendedVisitCount, rows))

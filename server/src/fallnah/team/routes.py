@@ -18,6 +18,7 @@ from fallnah.team.schemas import (
     RoleResponse,
     TeamHoursResponse,
     TeamResponse,
+    UnattendedVisitList,
 )
 from fallnah.time_tracking import targets
 from fallnah.time_tracking.schemas import TargetRequest
@@ -37,6 +38,13 @@ async def get_team_hours(
     month: Month, session: DatabaseSession, caller: CurrentManager
 ) -> TeamHoursResponse:
     return await hours.get_team_hours(session, caller, month)
+
+
+@router.get("/team/unattended-visits")
+async def list_unattended_visits(
+    session: DatabaseSession, caller: CurrentManager
+) -> UnattendedVisitList:
+    return await queries.list_unattended_visits(session, caller)
 
 
 @router.get("/team")

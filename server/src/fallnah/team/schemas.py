@@ -98,3 +98,13 @@ class MemberVisit(ApiModel):
 
 class MemberVisitList(ApiModel):
     items: list[MemberVisit]
+
+
+class UnattendedVisitCount(ApiModel):
+    case_id: UUID
+    worker_id: UUID = Field(description="Deactivated, or no longer able to open the case.")
+    visit_count: int
+
+
+class UnattendedVisitList(ApiModel):
+    items: list[UnattendedVisitCount] = Field(description="Ordered by their earliest visit.")

@@ -22,6 +22,11 @@ async def get_team_hours(scenario):
     return {"url": "/team/hours?month=2026-10"}
 
 
+@allow_callers("GET /team/unattended-visits", ALL_MANAGERS)
+async def list_unattended_visits(scenario):
+    return {"url": "/team/unattended-visits"}
+
+
 @allow_callers("GET /team", ALL_MANAGERS)
 async def get_team(scenario):
     return {"url": "/team?month=2026-10"}

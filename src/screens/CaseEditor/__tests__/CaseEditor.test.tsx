@@ -128,6 +128,23 @@ it('names only the removed worker’s undocumented visits before unassigning', a
   expect(api.database.cases.get(CASE_ID).assignedWorkerIds).toEqual([WORKER.id]);
 });
 
+it('counts the removed worker’s planned visits before unassigning', async () => {
+  const futureSpan = { end: '2027-06-01T11:00:00Z', start: '2027-06-01T10:00:00Z' };
+  const { user } = await openEditor({
+    appointments: [
+      buildAppointment(futureSpan),
+      buildAppointment({ ...futureSpan, workerId: OTHER_WORKER.id }),
+    ],
+  });
+  await pressButton(user, /^Assigned workers/);
+  await user.press(screen.getByRole('checkbox', { name: /Tarek Haddad/ }));
+  await pressButton(user, 'Done');
+
+  await pressButton(user, 'Save case');
+
+  expect(await screen.findByText(/^1 planned visit will have no care worker/)).toBeOnTheScreen();
+});
+
 it('shows a colleague’s change and saves it together with the own one', async () => {
   const { api, user } = await saveAfterColleague({ clientRef: 'N-99' });
   expect(screen.getByText('N-99')).toBeOnTheScreen();
