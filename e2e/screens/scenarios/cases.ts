@@ -57,6 +57,20 @@ export const caseScenarios: Scenario[] = [
     role: 'admin',
     steps: [...CASE_DETAIL, 'common.moreActions', 'cases.editor.editTitle'],
   },
+  {
+    name: 'CaseEditor-unassign',
+    role: 'admin',
+    steps: [
+      ...CASE_DETAIL,
+      'common.moreActions',
+      'cases.editor.editTitle',
+      'Haddad',
+      ({ page }) => page.getByRole('checkbox', { name: 'Haddad' }).click(),
+      'common.done',
+      'cases.editor.save',
+      waitForText('cases.unassign.action'),
+    ],
+  },
   // Case detail has loaded the case before the editor opens, so only the offices can be missing.
   {
     hasRequestStates: true,

@@ -27,6 +27,14 @@ export const documentationScenarios: Scenario[] = [
     role: 'worker',
     steps: [],
   },
+  {
+    name: 'Today-later-week',
+    role: 'worker',
+    steps: [
+      ...Array.from({ length: 9 }, () => 'today.nextWeek'),
+      waitForText('today.laterVisits.action'),
+    ],
+  },
   { name: 'Today-add', role: 'admin', steps: ['today.add'] },
   {
     empty: { fields: ['appointments'], text: 'today.nothingOpenHint' },
@@ -60,6 +68,11 @@ export const documentationScenarios: Scenario[] = [
     name: 'CaseAppointments',
     role: 'admin',
     steps: [...CASE_DETAIL, 'common.moreActions', 'cases.appointments'],
+  },
+  {
+    name: 'CaseAppointments-worker',
+    role: 'worker',
+    steps: [...CASE_DETAIL, 'cases.appointments'],
   },
   {
     name: 'AppointmentEditor',

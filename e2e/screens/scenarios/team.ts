@@ -1,9 +1,36 @@
-import { rewriteResponses, type Scenario, waitForText } from './scenario';
+import { rewriteResponses, runStep, type Scenario, type Step, waitForText } from './scenario';
 
 export const MEMBER_DETAIL = ['common.tabs.Team', 'Brandt'];
 const SETTINGS = ['common.tabs.Team', 'team.settings'];
 const OFFICES = [...SETTINGS, 'organisation.offices.title'];
 const SITES = [...SETTINGS, 'organisation.sites.title'];
+
+type Row = Record<string, unknown>;
+
+/** Shows Lena Brandt as deactivated. Doing so on the server would end her session. */
+const simulateDeactivation: Step = async (phone) => {
+  const isLena = ({ displayName }: Row) => String(displayName).includes('Brandt');
+  const unattendedVisit = { caseId: '', visitCount: 11, workerId: '' };
+  await phone.page.route('**/api/team/unattended-visits', (route) =>
+    route.fulfill({ json: { items: [unattendedVisit] } }),
+  );
+  await runStep(
+    phone,
+    rewriteResponses({
+      cases(cases: Row[]) {
+        unattendedVisit.caseId = String(
+          cases.find(({ name }) => String(name).includes('Yılmaz')).id,
+        );
+        return cases;
+      },
+      members(members: Row[]) {
+        unattendedVisit.workerId = String(members.find((member) => isLena(member)).id);
+        return members.map((member) => (isLena(member) ? { ...member, active: false } : member));
+      },
+    }),
+  );
+};
+const UNATTENDED_VISITS = [simulateDeactivation, 'common.tabs.Team', 'Yılmaz'];
 
 export const teamScenarios: Scenario[] = [
   {
@@ -29,6 +56,17 @@ export const teamScenarios: Scenario[] = [
     ],
   },
   {
+    name: 'Team-unattended',
+    role: 'admin',
+    steps: [simulateDeactivation, 'common.tabs.Team', waitForText('Yılmaz')],
+  },
+  { name: 'CaseAppointments-unattended', role: 'admin', steps: UNATTENDED_VISITS },
+  {
+    name: 'CaseAppointments-handover',
+    role: 'admin',
+    steps: [...UNATTENDED_VISITS, 'appointments.unattended.action'],
+  },
+  {
     hasOfflineState: true,
     name: 'Invite',
     role: 'admin',
@@ -42,6 +80,26 @@ export const teamScenarios: Scenario[] = [
     steps: MEMBER_DETAIL,
   },
   { name: 'MemberDetail-target', role: 'admin', steps: [...MEMBER_DETAIL, 'common.change'] },
+  {
+    name: 'MemberDetail-deactivation',
+    role: 'admin',
+    steps: [
+      ...MEMBER_DETAIL,
+      'team.deactivation.action',
+      ({ page }) => page.getByRole('dialog').waitFor(),
+    ],
+  },
+  {
+    name: 'MemberDetail-unattended',
+    role: 'admin',
+    steps: [
+      simulateDeactivation,
+      'common.tabs.Team',
+      waitForText('Yılmaz'),
+      ({ page }) => page.getByRole('button', { name: 'Brandt' }).last().click(),
+      waitForText('100:45'),
+    ],
+  },
   // A new code signs its member out, so this one is for a member without a session.
   {
     name: 'SignInCode',
