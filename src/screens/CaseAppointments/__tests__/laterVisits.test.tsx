@@ -97,4 +97,20 @@ describe('on a case', () => {
     expect(screen.getByText(/^Visits more than 8 weeks ahead could not/)).toBeOnTheScreen();
     expect(screen.queryByText('The list covers all planned visits.')).toBeNull();
   });
+
+  it('omits a cached visit that the snapshot no longer assigns to the worker', async () => {
+    const visit = buildAppointment({ end: '2027-01-20T11:00:00Z', start: '2027-01-20T10:00:00Z' });
+    const { api, phone, user } = await renderCaseDetail({ appointments: [LATER_VISIT, visit] });
+    await pressButton(user, 'Appointments');
+    await pressButton(user, 'Back');
+    api.database.appointments.set(visit.id, { ...visit, workerId: OTHER_WORKER.id });
+    await runAndSettle(() => phone.setConnected(false));
+    await runAndSettle(() => phone.setConnected(true));
+    await runAndSettle(() => phone.setConnected(false));
+
+    await pressButton(user, 'Appointments');
+
+    expect(screen.getByRole('button', { name: /Thu, 18 Mar/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Wed, 20 Jan/ })).toBeNull();
+  });
 });
