@@ -96,7 +96,9 @@ export const teamScenarios: Scenario[] = [
       simulateDeactivation,
       'common.tabs.Team',
       waitForText('Yılmaz'),
-      ({ page }) => page.getByRole('button', { name: 'Brandt' }).last().click(),
+      // The unattended case's row also names the member, and it can render first.
+      ({ page }) =>
+        page.getByRole('button', { name: 'Brandt' }).filter({ hasNotText: 'Yılmaz' }).click(),
       waitForText('100:45'),
     ],
   },
