@@ -74,6 +74,7 @@ export const appointments: typeof en.appointments = {
     notice_one: '{{name}} kann diesen Fall nicht mehr öffnen, hat aber noch 1 geplanten Termin.',
     notice_other:
       '{{name}} kann diesen Fall nicht mehr öffnen, hat aber noch {{count}} geplante Termine.',
+    offline: 'Zum Übergeben oder Absagen brauchst du eine Verbindung.',
     worker: '{{name}} (kein Zugriff)',
   },
   upcoming: {

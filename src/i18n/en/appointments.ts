@@ -68,6 +68,7 @@ export const appointments = {
     action: 'Hand over or cancel',
     notice_one: '{{name}} can no longer open this case but still has 1 planned visit.',
     notice_other: '{{name}} can no longer open this case but still has {{count}} planned visits.',
+    offline: 'Connect to hand over or cancel.',
     worker: '{{name}} (no access)',
   },
   upcoming: {

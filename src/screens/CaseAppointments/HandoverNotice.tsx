@@ -9,22 +9,35 @@ import { announceSuccess, OptionSheet } from '@/components/organisms';
 import { useConfirm } from '@/context/overlay';
 import { useSaveAppointments } from '@/hooks/appointments/useSaveAppointments';
 import { attemptWrite } from '@/hooks/sync/attemptWrite';
+import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
 
 type Props = {
   /** The planned visits of workerId, who can no longer open their case. */
   appointments: Appointment[];
   eligibleWorkers: Member[];
+  /** False for a cached list: saving it would undo later moves and cancellations. */
+  isListCurrent: boolean;
   workerId: string;
 };
 
-export function HandoverNotice({ appointments, eligibleWorkers, workerId }: Props): ReactNode {
+export function HandoverNotice({
+  appointments,
+  eligibleWorkers,
+  isListCurrent,
+  workerId,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { membersById } = useWorkingSet();
+  const isConnected = useIsConnected();
   const confirm = useConfirm();
   const saveAppointments = useSaveAppointments();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = appointments.length;
+  const notice = t('appointments.unattended.notice', {
+    count,
+    name: membersById.get(workerId)?.displayName,
+  });
 
   function saveChange(change: Partial<Appointment>, successMessage: string): void {
     const changedAppointments = appointments.map((appointment) => ({ ...appointment, ...change }));
@@ -62,11 +75,12 @@ export function HandoverNotice({ appointments, eligibleWorkers, workerId }: Prop
   return (
     <>
       <Notice
-        action={{ label: t('appointments.unattended.action'), onPress: () => setIsSheetOpen(true) }}
-        message={t('appointments.unattended.notice', {
-          count,
-          name: membersById.get(workerId)?.displayName,
-        })}
+        action={
+          isConnected && isListCurrent
+            ? { label: t('appointments.unattended.action'), onPress: () => setIsSheetOpen(true) }
+            : undefined
+        }
+        message={isConnected ? notice : `${notice} ${t('appointments.unattended.offline')}`}
         tone="warning"
       />
       {isSheetOpen && (

@@ -54,7 +54,8 @@ export function CaseAppointmentsScreen({
       : appointments.filter((appointment) => hasStarted(appointment, now)).reverse();
   // A care worker's past visits are all in the snapshot.
   const needsServerList = isManager || period === 'upcoming';
-  const isIncomplete = needsServerList && rows.length > 0 && !query.data && !query.isFetching;
+  const hasLoadFailed = (!query.data || query.isError) && !query.isFetching;
+  const isIncomplete = needsServerList && rows.length > 0 && hasLoadFailed;
   const eligibleWorkers = selectEligibleWorkers(members, caseFile);
   const unattendedAppointments = rows.filter(
     (appointment) =>
@@ -144,6 +145,7 @@ export function CaseAppointmentsScreen({
         <HandoverNotice
           appointments={unattendedAppointments.filter((visit) => visit.workerId === workerId)}
           eligibleWorkers={eligibleWorkers}
+          isListCurrent={query.isSuccess && query.isFetchedAfterMount}
           key={workerId}
           workerId={workerId}
         />

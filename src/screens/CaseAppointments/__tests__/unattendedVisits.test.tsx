@@ -10,7 +10,8 @@ import {
   WORKER,
 } from '@test/factories';
 import { addManagementRoutes } from '@test/fakeApi/managementRoutes';
-import { renderApp } from '@test/renderApp';
+import { Refusal } from '@test/fakeApi/request';
+import { advanceTime, renderApp, runAndSettle } from '@test/renderApp';
 
 const UNATTENDED_VISITS = { items: [{ caseId: CASE_ID, visitCount: 2, workerId: WORKER.id }] };
 
@@ -120,4 +121,45 @@ it('removes the warning after the handover', async () => {
   await pressButton(user, 'Hand over');
 
   expect(screen.queryByRole('button', { name: 'Hand over or cancel' })).toBeNull();
+});
+
+describe('with a cached list that may lack later changes', () => {
+  async function cacheUnattendedVisits() {
+    const app = await openUnattendedVisits();
+    await pressButton(app.user, 'Back');
+    return app;
+  }
+
+  it('offers no handover offline', async () => {
+    const { phone, user } = await cacheUnattendedVisits();
+    await runAndSettle(() => phone.setConnected(false));
+
+    await pressButton(user, /Familie Nowak/);
+
+    expect(screen.getByText(/2 planned visits. Connect to hand over/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Hand over or cancel' })).toBeNull();
+  });
+
+  it('offers no handover until the refetch has completed', async () => {
+    const { api, user } = await cacheUnattendedVisits();
+    api.setRoute('GET /cases/{id}/appointments', () => new Promise(() => undefined));
+
+    await pressButton(user, /Familie Nowak/);
+
+    expect(screen.getByText(/still has 2 planned visits/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Hand over or cancel' })).toBeNull();
+  });
+
+  it('offers a retry instead of the handover if the refetch fails', async () => {
+    const { api, user } = await cacheUnattendedVisits();
+    api.setRoute('GET /cases/{id}/appointments', () => {
+      throw new Refusal(503, 'unavailable');
+    });
+
+    await pressButton(user, /Familie Nowak/);
+    await advanceTime(2000);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Hand over or cancel' })).toBeNull();
+  });
 });
