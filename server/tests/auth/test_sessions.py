@@ -3,10 +3,14 @@ import secrets
 
 import pytest
 from pydantic import SecretStr
+from sqlalchemy import delete, select
 
 from fallnah.auth.tokens import decode_session_id, encode_token
+from fallnah.models.accounts import User, UserSession
 from tests.auth.sign_in import get_snapshot_status, sign_in
+from tests.concurrency import send_during_transaction
 from tests.factories import update_row
+from tests.time_tracking.helpers import create_site, post_clock_in
 
 NOW = dt.datetime(2027, 5, 3, 10, tzinfo=dt.UTC)
 
@@ -70,6 +74,37 @@ async def test_request_resets_the_idle_timeout(anonymous_client, worker, time_ma
     time_machine.shift(dt.timedelta(days=60))
 
     assert await get_snapshot_status(anonymous_client) == 200
+
+
+@pytest.fixture
+async def idle_client(anonymous_client, worker, time_machine):
+    """A client of worker whose next request updates last_seen_at."""
+    time_machine.move_to(NOW)
+    await sign_in(anonymous_client, worker)
+    time_machine.shift(dt.timedelta(hours=2))
+    return anonymous_client
+
+
+async def test_last_seen_update_does_not_deadlock_with_deactivation(
+    idle_client, manager_client, worker
+):
+    site = await create_site(worker.org_id)
+
+    responses = await send_during_transaction(
+        select(User.id).filter_by(id=worker.id).with_for_update(key_share=True),
+        manager_client.post(f"/members/{worker.id}/deactivate"),
+        post_clock_in(idle_client, site, "2027-05-03 13:00"),
+    )
+
+    assert [response.status_code for response in responses] == [200, 200]
+
+
+async def test_session_revoked_during_the_last_seen_update_is_unauthenticated(idle_client, worker):
+    [status_code] = await send_during_transaction(
+        delete(UserSession).filter_by(user_id=worker.id), get_snapshot_status(idle_client)
+    )
+
+    assert status_code == 401
 
 
 async def test_storage_key_is_unchanged_after_sign_out(anonymous_client, worker):

@@ -59,7 +59,21 @@ async def authenticate_token(session: AsyncSession, token: str, secret: SecretSt
     if row is None or now - row.last_seen_at > SESSION_IDLE_TIMEOUT:
         raise UnauthenticatedError
     if now - row.last_seen_at > LAST_SEEN_UPDATE_INTERVAL:
-        await session.execute(
-            update(UserSession).where(UserSession.id == session_id).values(last_seen_at=now)
-        )
+        await commit_last_seen_at(session, session_id, now)
     return Caller(row.id, session_id, row.org_id, row.display_name, row.role, row.timezone)
+
+
+async def commit_last_seen_at(session: AsyncSession, session_id: UUID, now: dt.datetime) -> None:
+    """Update the row in a transaction of its own, before the request's work begins.
+
+    Holding its lock while the request waits for `lock_user` would deadlock with `revoke_access`.
+    """
+    updated_id = await session.scalar(
+        update(UserSession)
+        .where(UserSession.id == session_id)
+        .values(last_seen_at=now)
+        .returning(UserSession.id)
+    )
+    if updated_id is None:
+        raise UnauthenticatedError
+    await session.commit()
