@@ -160,6 +160,14 @@ for (const [backendName, createBackend] of Object.entries(BACKEND_FACTORIES)) {
       });
     });
 
+    test('a repeated save on an archived case returns only what it stored', async () => {
+      const entry = await saveEntry();
+      await saveEntry({ text: 'Theirs', version: 1 }, backend.managerApi);
+      await backend.archiveCase(caseId);
+
+      expect(await saveEntry()).toEqual(entry);
+    });
+
     test('an offline view is acknowledged after access was lost', async () => {
       await backend.archiveCase(caseId);
 

@@ -37,19 +37,11 @@ function changeEntry(
   baseVersion: number,
   changes: Partial<Entry>,
 ) {
-  const { database, user } = request;
+  const { user } = request;
   if (user.role === 'worker' && entry.workerId !== user.id) {
     throw new Refusal(403, 'no_access');
   }
-  const expectedFields = {
-    ...changes,
-    id: entry.id,
-    updatedById: user.id,
-    version: baseVersion + 1,
-  };
-  const isReplay = database.revisions.some((revision) =>
-    Object.entries(expectedFields).every(([name, value]) => revision[name] === value),
-  );
+  const isReplay = findReplayedRevision(request, baseVersion, changes) !== undefined;
   if (isReplay || (entry.deleted && changes.deleted)) {
     return entry;
   }
@@ -60,6 +52,45 @@ function changeEntry(
     throw new Refusal(409, 'version_conflict', { current: entry });
   }
   return writeVersion(request, { ...entry, ...changes }, baseVersion);
+}
+
+function findReplayedRevision(
+  { database, pathIds, user }: FakeRequest,
+  baseVersion: number,
+  changes: Partial<Entry>,
+) {
+  const expectedFields = {
+    ...changes,
+    id: pathIds[0],
+    updatedById: user.id,
+    version: baseVersion + 1,
+  };
+  return database.revisions.find((revision) =>
+    Object.entries(expectedFields).every(([name, value]) => revision[name] === value),
+  );
+}
+
+function saveEntry(request: FakeRequest) {
+  const { version, ...content } = request.body;
+  const [id] = request.pathIds;
+  const caseFile = authorizeEdit(request, content.caseId);
+  if (content.date > getCurrentDate()) {
+    throw new Refusal(422, 'future_date');
+  }
+  if (
+    content.appointmentId &&
+    request.database.appointments.get(content.appointmentId)?.caseId !== caseFile.id
+  ) {
+    throw new Refusal(422, 'invalid_reference');
+  }
+  const entry = request.database.entries.get(id);
+  if (entry) {
+    return changeEntry(request, entry, version, { ...content, deleted: false });
+  }
+  if (caseFile.status !== 'active') {
+    throw new Refusal(422, 'case_closed');
+  }
+  return writeVersion(request, buildEntry({ ...content, id, workerId: request.user.id }), version);
 }
 
 export const entryRoutes: Record<string, RouteHandler> = {
@@ -93,29 +124,15 @@ export const entryRoutes: Record<string, RouteHandler> = {
     return { current, revisions: revisions.reverse() };
   },
   'PUT /entries/{id}'(request) {
-    const { version, ...content } = request.body;
-    const [id] = request.pathIds;
-    const caseFile = authorizeEdit(request, content.caseId);
-    if (content.date > getCurrentDate()) {
-      throw new Refusal(422, 'future_date');
+    try {
+      return saveEntry(request);
+    } catch (error) {
+      const { version, ...content } = request.body;
+      const revision = findReplayedRevision(request, version, { ...content, deleted: false });
+      if (!revision) {
+        throw error;
+      }
+      return { ...revision, lockReason: null };
     }
-    if (
-      content.appointmentId &&
-      request.database.appointments.get(content.appointmentId)?.caseId !== caseFile.id
-    ) {
-      throw new Refusal(422, 'invalid_reference');
-    }
-    const entry = request.database.entries.get(id);
-    if (entry) {
-      return changeEntry(request, entry, version, { ...content, deleted: false });
-    }
-    if (caseFile.status !== 'active') {
-      throw new Refusal(422, 'case_closed');
-    }
-    return writeVersion(
-      request,
-      buildEntry({ ...content, id, workerId: request.user.id }),
-      version,
-    );
   },
 };

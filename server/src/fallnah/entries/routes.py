@@ -16,6 +16,7 @@ from fallnah.entries.schemas import (
     EntryRequest,
     EntryResponse,
 )
+from fallnah.errors import NoAccessError, RuleViolationError
 from fallnah.schemas import Version
 
 router = APIRouter(tags=["entries"])
@@ -27,12 +28,19 @@ CONFLICT_RESPONSE: dict[int | str, dict[str, Any]] = {409: {"model": EntryConfli
 async def save_entry(
     entry_id: UUID, body: EntryRequest, session: DatabaseSession, caller: CurrentCaller
 ) -> EntryResponse | JSONResponse:
-    return await run_versioned_edit(
-        session,
-        caller,
-        body.case_id,
-        lambda case: service.save_entry(session, case, entry_id, body),
-    )
+    try:
+        return await run_versioned_edit(
+            session,
+            caller,
+            body.case_id,
+            lambda case: service.save_entry(session, case, entry_id, body),
+        )
+    except (NoAccessError, RuleViolationError):
+        # The request may have been stored before its case was archived or caller was unassigned.
+        await session.rollback()
+        if entry := await service.acknowledge_replay(session, caller, entry_id, body):
+            return entry
+        raise
 
 
 @router.delete("/entries/{entry_id}", response_model=EntryResponse, responses=CONFLICT_RESPONSE)

@@ -39,7 +39,7 @@ async def save_entry(
     session: AsyncSession, case: AuthorizedCase, entry_id: UUID, request: EntryRequest
 ) -> EntryResponse:
     await validate_request(session, case, request)
-    values = request.model_dump(exclude={"version"}) | {"deleted": False}
+    values = extract_values(request)
     if case.status == "active":
         created_entry = await insert_entry(session, case.caller, entry_id, request.version, values)
         if created_entry:
@@ -52,7 +52,7 @@ async def save_entry(
     changes_case = entry.case_id != case.id
     if changes_case:
         await authorize_case(session, case.caller, entry.case_id, "edit")
-    if await is_replay(session, case.caller, entry, request.version, values):
+    if await find_replayed_revision(session, case.caller, entry, request.version, values):
         return entry
     require_current_unlocked_version(entry, request.version)
     if changes_case or entry.deleted:
@@ -64,6 +64,33 @@ async def save_entry(
     return await write_next_version(session, case.caller, entry, values)
 
 
+async def acknowledge_replay(
+    session: AsyncSession, caller: Caller, entry_id: UUID, request: EntryRequest
+) -> EntryResponse | None:
+    """Return the version that an equal request of caller stored, or None.
+
+    caller may have lost access since, so the result repeats request and shows no later change.
+    """
+    result = await session.execute(select(*ENTRY_RESPONSE_COLUMNS).where(Entry.id == entry_id))
+    entry = next(iter(validate_rows(EntryResponse, result)), None)
+    if entry is None:
+        return None
+    values = extract_values(request)
+    revision = await find_replayed_revision(session, caller, entry, request.version, values)
+    if revision is None:
+        return None
+    return EntryResponse.model_validate(
+        values
+        | build_version_values(caller, request.version)
+        | {
+            "id": entry_id,
+            "worker_id": entry.worker_id,
+            "updated_at": revision.updated_at,
+            "lock_reason": None,
+        }
+    )
+
+
 async def delete_entry(
     session: AsyncSession, case: AuthorizedCase, entry_id: UUID, base_version: int
 ) -> EntryResponse:
@@ -73,7 +100,9 @@ async def delete_entry(
     if entry.case_id != case.id:
         await authorize_case(session, case.caller, entry.case_id, "edit")
     values = {"deleted": True}
-    if entry.deleted or await is_replay(session, case.caller, entry, base_version, values):
+    if entry.deleted or await find_replayed_revision(
+        session, case.caller, entry, base_version, values
+    ):
         return entry
     require_current_unlocked_version(entry, base_version)
     return await write_next_version(session, case.caller, entry, values)
@@ -100,6 +129,10 @@ async def require_case_reference(
     ):
         message = f"{model.__name__.lower()}Id {row_id} does not belong to caseId {case.id}"
         raise RuleViolationError("invalid_reference", message)
+
+
+def extract_values(request: EntryRequest) -> dict[str, object]:
+    return request.model_dump(exclude={"version"}) | {"deleted": False}
 
 
 def build_version_values(caller: Caller, base_version: int) -> dict[str, object]:
@@ -140,26 +173,27 @@ async def lock_editable_entry(
     return next(iter(validate_rows(EntryResponse, result)), None)
 
 
-async def is_replay(
+async def find_replayed_revision(
     session: AsyncSession,
     caller: Caller,
     entry: EntryResponse,
     base_version: int,
     values: ColumnValues,
-) -> bool:
-    """Return whether caller already produced the version after base_version with these values."""
+) -> EntryResponse | EntryRevision | None:
+    """Return the version after base_version if caller already produced it with these values."""
     if base_version >= entry.version:
-        return False
+        return None
     revision = (
         entry
         if entry.version == base_version + 1
         else await session.get(EntryRevision, (entry.id, base_version + 1))
     )
-    return (
+    is_replay = (
         revision is not None
         and revision.updated_by_id == caller.id
         and all(getattr(revision, column) == value for column, value in values.items())
     )
+    return revision if is_replay else None
 
 
 def require_current_unlocked_version(entry: EntryResponse, base_version: int) -> None:
