@@ -59,8 +59,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     )
 
 
-@asynccontextmanager
-async def reserve_connection(engine: AsyncEngine) -> AsyncIterator[None]:
+async def acquire_pool_semaphore(engine: AsyncEngine) -> asyncio.Semaphore:
     """Admit POOL_SIZE transactions at a time, in arrival order.
 
     The pool's own queue lets a new request overtake waiting ones, which then time out under load.
@@ -68,18 +67,23 @@ async def reserve_connection(engine: AsyncEngine) -> AsyncIterator[None]:
     semaphore = POOL_SEMAPHORES.setdefault(engine, asyncio.Semaphore(POOL_SIZE))
     async with asyncio.timeout(POOL_TIMEOUT_SECONDS if semaphore.locked() else None):
         await semaphore.acquire()
-    try:
-        yield
-    finally:
-        semaphore.release()
+    return semaphore
 
 
 @asynccontextmanager
 async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
-    """Commit on exit. After an exception, closing the session rolls back."""
-    async with reserve_connection(engine), AsyncSession(engine, expire_on_commit=False) as session:
+    """Commit on exit, which releases the connection, or roll back after an exception."""
+    semaphore = await acquire_pool_semaphore(engine)
+    session = AsyncSession(engine, expire_on_commit=False)
+    try:
         yield session
         await session.commit()
+    except BaseException:
+        # Exiting the session's context starts a task, so a successful request avoids it.
+        async with session:
+            raise
+    finally:
+        semaphore.release()
 
 
 @asynccontextmanager
@@ -102,8 +106,9 @@ async def execute_core(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
 ) -> CursorResult[*tuple[Any, ...]]:
     """Execute in session's transaction without the ORM layer: no entities and no autoflush."""
-    connection = await session.connection()
-    return await connection.execute(statement, parameters)
+    return await session.run_sync(
+        lambda sync_session: sync_session.connection().execute(statement, parameters)
+    )
 
 
 async def begin_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:

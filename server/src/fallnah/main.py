@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import APIRouter, Depends, FastAPI
+from fastapi import Depends, FastAPI
 from sqlalchemy import select
 from starlette.middleware.gzip import GZipMiddleware
 
@@ -36,6 +36,8 @@ from fallnah.sync.listener import run_change_listener
 from fallnah.team import routes as team_routes
 from fallnah.time_tracking import routes as time_tracking_routes
 
+# At the default of 700, a long response triggers dozens of collections that free nothing.
+GC_ALLOCATION_THRESHOLD = 50_000
 AUTHENTICATED_ROUTERS = [
     entry_routes.router,
     sync_routes.router,
@@ -83,10 +85,8 @@ def build_api() -> FastAPI:
         # An OpenTelemetry agent on the host would otherwise receive URLs and exception messages.
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
-    authenticated_router = APIRouter(dependencies=[Depends(get_caller)])
     for router in AUTHENTICATED_ROUTERS:
-        authenticated_router.include_router(router)
-    app.include_router(authenticated_router)
+        app.include_router(router, dependencies=[Depends(get_caller)])
     app.include_router(auth_routes.public_router)
     app.include_router(live_routes.router)
     app.add_api_route("/health", check_health, tags=["operation"])
@@ -106,4 +106,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings or load_settings(Settings)
     # Keeps full garbage collections, which block the event loop, from scanning imported modules.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
