@@ -69,11 +69,11 @@ async def test_query_count_does_not_grow_with_the_data(app, scenario, worker_cli
     assert await count_queries(app, client, "GET", **request) == initial_count
 
 
-async def test_new_entry_takes_three_queries(app, worker_client, case):
+async def test_new_entry_takes_two_queries(app, worker_client, case):
     request = {"url": f"/entries/{uuid4()}", "json": build_entry_body(case)}
 
-    assert await count_queries(app, worker_client, "PUT", **request) == 3
+    assert await count_queries(app, worker_client, "PUT", **request) == 2
 
 
-async def test_entry_list_takes_three_queries(app, worker_client, case):
-    assert await count_queries(app, worker_client, "GET", url=f"/cases/{case.id}/entries") == 3
+async def test_entry_list_takes_two_queries(app, worker_client, case):
+    assert await count_queries(app, worker_client, "GET", url=f"/cases/{case.id}/entries") == 2

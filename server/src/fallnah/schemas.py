@@ -56,6 +56,11 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 Version = Annotated[int, Field(ge=0, le=1_000_000)]
 Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
 Instant = Annotated[AwareDatetime, Field(ge=MIN_INSTANT, le=MAX_INSTANT)]
+# The app displays minutes. Microseconds do not compress, which matters in a snapshot.
+InstantInSeconds = Annotated[
+    dt.datetime,
+    PlainSerializer(lambda value: value.replace(microsecond=0), dt.datetime, when_used="json"),
+]
 LocalDate = Annotated[dt.date, Field(ge=MIN_INSTANT.date(), le=MAX_INSTANT.date())]
 LocalTime = Annotated[
     dt.time,

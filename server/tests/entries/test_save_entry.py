@@ -3,8 +3,18 @@ import json
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
-from tests.factories import build_entry_body, create_case, create_entry, create_goal, update_row
+from fallnah.models.entries import Entry
+from tests.factories import (
+    build_entry_body,
+    create_appointment,
+    create_case,
+    create_entry,
+    create_goal,
+    fetch_all,
+    update_row,
+)
 
 
 async def test_new_entry_gets_version_1(worker_client, case):
@@ -112,3 +122,32 @@ async def test_text_limit_counts_code_points(worker_client, case):
     )
 
     assert response.status_code == 200
+
+
+async def test_new_entry_is_stored_as_it_was_returned(worker_client, case, worker):
+    appointment, goal = await create_appointment(case, worker), await create_goal(case)
+    references = {"appointmentId": str(appointment.id), "goalId": str(goal.id)}
+    body = build_entry_body(case, place="Büro", lat=51.5, lng=7.46, confidential=True, **references)
+
+    entry = (await worker_client.put(f"/entries/{uuid4()}", json=body)).json()
+
+    assert (await worker_client.get(f"/entries/{entry['id']}/history")).json()["current"] == entry
+
+
+@pytest.mark.parametrize("status", ["closed", "archived"])
+async def test_refused_entry_is_not_stored(manager_client, case, status):
+    await update_row(case, status=status)
+
+    await manager_client.put(f"/entries/{uuid4()}", json=build_entry_body(case))
+
+    assert await fetch_all(select(Entry.id).filter_by(case_id=case.id)) == []
+
+
+@pytest.mark.parametrize("field", ["appointmentId", "goalId"])
+async def test_unknown_reference_is_refused_by_name(worker_client, case, field):
+    body = build_entry_body(case, **{field: str(uuid4())})
+
+    response = await worker_client.put(f"/entries/{uuid4()}", json=body)
+
+    assert response.json()["code"] == "invalid_reference"
+    assert response.json()["message"].startswith(field)

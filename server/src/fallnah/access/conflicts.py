@@ -21,9 +21,18 @@ async def run_versioned_edit(
     case_id: UUID,
     apply_edit: Callable[[AuthorizedCase], Awaitable[Result]],
 ) -> Result | JSONResponse:
-    """Authorize and run apply_edit. A conflict is returned: raising would roll its log row back."""
-    try:
+    async def authorize_and_edit() -> Result:
         return await apply_edit(await authorize_case(session, caller, case_id, "edit"))
+
+    return await catch_conflict(session, caller, authorize_and_edit())
+
+
+async def catch_conflict(
+    session: AsyncSession, caller: Caller, edit: Awaitable[Result]
+) -> Result | JSONResponse:
+    """Await edit. A conflict is returned: raising would roll its log row back."""
+    try:
+        return await edit
     except VersionConflictError as conflict:
         await session.rollback()
         await log_access(session, caller, [conflict.case_id], "view")

@@ -4,7 +4,19 @@ from typing import Any
 from uuid import UUID
 
 import sqlalchemy
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Label,
+    Select,
+    Text,
+    Time,
+    Uuid,
+    and_,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
@@ -26,10 +38,26 @@ LOCK_REASON = sqlalchemy.case(
     (Entry.service_record_id.is_not(None), "signed"),
     (Entry.invoice_id.is_not(None), "invoiced"),
 ).label("lock_reason")
-ENTRY_RESPONSE_COLUMNS: list[ColumnElement[Any]] = [
-    *(column for column in Entry.__table__.columns if column.key in EntryResponse.model_fields),
-    LOCK_REASON,
+STORED_COLUMNS = [
+    column for column in Entry.__table__.columns if column.key in EntryResponse.model_fields
 ]
+ENTRY_RESPONSE_COLUMNS: list[ColumnElement[Any]] = [*STORED_COLUMNS, LOCK_REASON]
+
+
+def build_json_column(column: ColumnElement[Any]) -> Label[Any]:
+    """Select column with the name and the format that it has in the JSON of EntryResponse."""
+    alias = EntryResponse.model_fields[column.name].alias
+    if isinstance(column.type, Uuid):
+        return cast(column, Text).label(alias)
+    if isinstance(column.type, Time):
+        return func.to_char(column, "HH24:MI").label(alias)
+    if isinstance(column.type, DateTime):
+        return func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS"Z"').label(alias)
+    return column.label(alias)
+
+
+# Long lists are encoded from these columns, because a model per entry is much slower.
+ENTRY_JSON_COLUMNS = [build_json_column(column) for column in ENTRY_RESPONSE_COLUMNS]
 
 
 def build_month_filter(month: str) -> ColumnElement[bool]:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 from fastapi.responses import JSONResponse
 
 from fallnah.access.authorization import authorize_case
-from fallnah.access.conflicts import run_versioned_edit
+from fallnah.access.conflicts import catch_conflict, run_versioned_edit
 from fallnah.auth.dependencies import CurrentCaller
 from fallnah.database import DatabaseSession
 from fallnah.entries import pages, queries, service
@@ -29,11 +29,8 @@ async def save_entry(
     entry_id: UUID, body: EntryRequest, session: DatabaseSession, caller: CurrentCaller
 ) -> EntryResponse | JSONResponse:
     try:
-        return await run_versioned_edit(
-            session,
-            caller,
-            body.case_id,
-            lambda case: service.save_entry(session, case, entry_id, body),
+        return await catch_conflict(
+            session, caller, service.save_entry(session, caller, entry_id, body)
         )
     except (NoAccessError, RuleViolationError):
         # The request may have been stored before its case was archived or caller was unassigned.
@@ -73,6 +70,5 @@ async def list_entries(
     cursor: str | None = None,
     goal_id: Annotated[UUID | None, Query(alias="goalId")] = None,
 ) -> Response:
-    case = await authorize_case(session, caller, case_id, "view")
-    body = await pages.load_entry_page_json(session, case, cursor, goal_id)
+    body = await pages.load_entry_page_json(session, caller, case_id, cursor, goal_id)
     return Response(body, media_type="application/json")

@@ -8,6 +8,7 @@ from fallnah.pagination import Page
 from fallnah.schemas import (
     ApiModel,
     ErrorResponse,
+    InstantInSeconds,
     Latitude,
     LocalDate,
     LocalTime,
@@ -49,7 +50,7 @@ class EntryRevisionResponse(ApiModel):
     confidential: bool
     deleted: bool
     version: int
-    updated_at: dt.datetime
+    updated_at: InstantInSeconds
     updated_by_id: UUID
 
 

@@ -1,34 +1,29 @@
 """Versioned, idempotent writes. The app repeats a request until it has seen the response."""
 
+import datetime as dt
 from collections.abc import Mapping
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase, authorize_case, require_active_case
 from fallnah.access.caller import Caller
 from fallnah.database import execute_core
 from fallnah.dates import get_current_date, get_current_instant
+from fallnah.entries.creation import authorize_and_insert
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
 from fallnah.entries.schemas import EntryRequest, EntryResponse, EntryRevisionResponse
 from fallnah.errors import NoAccessError, RuleViolationError, VersionConflictError
 from fallnah.models.accounts import User
-from fallnah.models.appointments import Appointment
 from fallnah.models.attachments import Attachment
-from fallnah.models.cases import Goal
 from fallnah.models.entries import Entry, EntryRevision
 from fallnah.rows import validate_rows
 
 ColumnValues = Mapping[str, object]
 
 # These statements take their column values from the parameters of each execution.
-INSERT_ENTRY = (
-    insert(Entry)
-    .on_conflict_do_nothing(index_elements=[Entry.id])
-    .returning(*ENTRY_RESPONSE_COLUMNS)
-)
 UPDATE_ENTRY = (
     update(Entry).where(Entry.id == bindparam("entry_id")).returning(*ENTRY_RESPONSE_COLUMNS)
 )
@@ -36,15 +31,23 @@ INSERT_REVISION = insert(EntryRevision)
 
 
 async def save_entry(
+    session: AsyncSession, caller: Caller, entry_id: UUID, request: EntryRequest
+) -> EntryResponse:
+    """Create or edit the entry.
+
+    A new entry may have any version: after a database restore, a phone can hold the only copy of
+    an entry that the server once had.
+    """
+    require_past_date(caller, request.date)
+    new_entry = build_requested_entry(caller, entry_id, request)
+    case, is_created = await authorize_and_insert(session, caller, new_entry)
+    return new_entry if is_created else await edit_entry(session, case, entry_id, request)
+
+
+async def edit_entry(
     session: AsyncSession, case: AuthorizedCase, entry_id: UUID, request: EntryRequest
 ) -> EntryResponse:
-    await validate_request(session, case, request)
     values = extract_values(request)
-    if case.status == "active":
-        created_entry = await insert_entry(session, case.caller, entry_id, request.version, values)
-        if created_entry:
-            return created_entry
-
     entry = await lock_editable_entry(session, case.caller, entry_id)
     if entry is None:
         require_active_case(case)
@@ -79,15 +82,8 @@ async def acknowledge_replay(
     revision = await find_replayed_revision(session, caller, entry, request.version, values)
     if revision is None:
         return None
-    return EntryResponse.model_validate(
-        values
-        | build_version_values(caller, request.version)
-        | {
-            "id": entry_id,
-            "worker_id": entry.worker_id,
-            "updated_at": revision.updated_at,
-            "lock_reason": None,
-        }
+    return build_requested_entry(caller, entry_id, request).model_copy(
+        update={"worker_id": entry.worker_id, "updated_at": revision.updated_at}
     )
 
 
@@ -108,34 +104,17 @@ async def delete_entry(
     return await write_next_version(session, case.caller, entry, values)
 
 
-async def validate_request(
-    session: AsyncSession, case: AuthorizedCase, request: EntryRequest
-) -> None:
-    today = get_current_date(case.caller.timezone)
-    if request.date > today:
-        message = f"date must not be after {today}, got {request.date}"
-        raise RuleViolationError("future_date", message)
-    if request.appointment_id:
-        await require_case_reference(session, case, Appointment, request.appointment_id)
-    if request.goal_id:
-        await require_case_reference(session, case, Goal, request.goal_id)
+def require_past_date(caller: Caller, date: dt.date) -> None:
+    today = get_current_date(caller.timezone)
+    if date > today:
+        raise RuleViolationError("future_date", f"date must not be after {today}, got {date}")
 
 
-async def require_case_reference(
-    session: AsyncSession, case: AuthorizedCase, model: type[Appointment | Goal], row_id: UUID
-) -> None:
-    if not await session.scalar(
-        select(exists().where(model.id == row_id, model.case_id == case.id))
-    ):
-        message = f"{model.__name__.lower()}Id {row_id} does not belong to caseId {case.id}"
-        raise RuleViolationError("invalid_reference", message)
-
-
-def extract_values(request: EntryRequest) -> dict[str, object]:
+def extract_values(request: EntryRequest) -> dict[str, Any]:
     return request.model_dump(exclude={"version"}) | {"deleted": False}
 
 
-def build_version_values(caller: Caller, base_version: int) -> dict[str, object]:
+def build_version_values(caller: Caller, base_version: int) -> dict[str, Any]:
     return {
         "version": base_version + 1,
         "updated_at": get_current_instant(),
@@ -143,19 +122,11 @@ def build_version_values(caller: Caller, base_version: int) -> dict[str, object]
     }
 
 
-async def insert_entry(
-    session: AsyncSession, caller: Caller, entry_id: UUID, base_version: int, values: ColumnValues
-) -> EntryResponse | None:
-    """Create the entry, or return None if entry_id exists.
-
-    Any base_version is accepted: after a database restore, a phone can hold the only copy of an
-    entry that the server once had.
-    """
-    parameters = {"id": entry_id, "worker_id": caller.id, **values}
-    result = await execute_core(
-        session, INSERT_ENTRY, parameters | build_version_values(caller, base_version)
-    )
-    return next(iter(validate_rows(EntryResponse, result)), None)
+def build_requested_entry(caller: Caller, entry_id: UUID, request: EntryRequest) -> EntryResponse:
+    """Return the entry that request produces if entry_id is new."""
+    values = extract_values(request) | build_version_values(caller, request.version)
+    values |= {"id": entry_id, "worker_id": caller.id, "lock_reason": None}
+    return EntryResponse.model_construct(**values)
 
 
 async def lock_editable_entry(
