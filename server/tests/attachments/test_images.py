@@ -1,11 +1,10 @@
 import struct
 
 import pytest
-from PIL import ImageCms
 
 from fallnah.attachments.images import decode_image
 from fallnah.attachments.uploads import MAX_PHOTO_PIXEL_COUNT
-from tests.attachments.uploads import build_photo
+from tests.attachments.uploads import SWAPPED_PROFILE, build_photo
 
 # Each EXIF field is a tag, a type, a count and a value.
 ROTATION_FIELD = (274, 3, 1, b"\6\0\0\0")
@@ -35,11 +34,7 @@ def test_photo_with_a_mistyped_exif_tag_is_rotated(field_name):
 
 
 def test_colour_profile_is_converted_to_srgb():
-    srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
-    # Swaps the red and the blue primary.
-    profile = srgb.replace(b"rXYZ", b"_XYZ").replace(b"bXYZ", b"rXYZ").replace(b"_XYZ", b"bXYZ")
-
-    assert decode_photo("PNG", icc_profile=profile).getpixel((0, 0)) == NAVY[::-1]
+    assert decode_photo("PNG", icc_profile=SWAPPED_PROFILE).getpixel((0, 0)) == NAVY[::-1]
 
 
 def test_damaged_colour_profile_is_ignored():

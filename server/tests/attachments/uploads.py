@@ -1,9 +1,14 @@
 from io import BytesIO
 from uuid import uuid4
 
-from PIL import Image
+from PIL import Image, ImageCms
 
 PDF_CONTENT = b"%PDF-1.7\n%%EOF\n"
+SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+# Swaps the red and the blue primary.
+SWAPPED_PROFILE = (
+    SRGB_PROFILE.replace(b"rXYZ", b"_XYZ").replace(b"bXYZ", b"rXYZ").replace(b"_XYZ", b"bXYZ")
+)
 
 
 def encode_image(image, image_format="PNG", **options):

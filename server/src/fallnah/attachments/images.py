@@ -1,9 +1,12 @@
 """Decodes and re-encodes images. These functions block: call them in the thread pool."""
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from io import BytesIO
+from itertools import chain, product
 
-from PIL import ExifTags, Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageChops, ImageCms, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 from pillow_heif import register_heif_opener
 
 from fallnah.errors import RuleViolationError
@@ -13,10 +16,17 @@ register_heif_opener()
 JPEG_QUALITY = 88
 ORIENTATION_TAG = ExifTags.Base.Orientation
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+YCBCR_COMPONENT_IDS = [1, 2, 3]
+# Every combination of six levels of red, green and blue.
+SAMPLE_COLOURS = Image.frombytes(
+    "RGB", (6**3, 1), bytes(chain(*product(range(0, 256, 51), repeat=3)))
+)
+MAX_ROUNDING_DIFFERENCE = 3
 
 
-def decode_image(content: bytes, max_pixel_count: int) -> Image.Image:
-    """Return the upright sRGB pixels on a white background, without metadata."""
+@contextmanager
+def open_image(content: bytes, max_pixel_count: int) -> Iterator[Image.Image]:
+    """Yield the image before its pixels are decoded, and refuse it if the block cannot read it."""
     size_error = RuleViolationError(
         "image_too_large", f"image must have at most {max_pixel_count} pixels"
     )
@@ -24,20 +34,48 @@ def decode_image(content: bytes, max_pixel_count: int) -> Image.Image:
         with Image.open(BytesIO(content), formats=["JPEG", "PNG", "HEIF"]) as image:
             if image.width * image.height > max_pixel_count:
                 raise size_error
-            copy = copy_pixels(image)
-            if icc_profile := image.info.get("icc_profile"):
-                convert_to_srgb(copy, icc_profile)
-            # exif_transpose serialises every tag of its image and raises on a mistyped one.
-            copy.getexif()[ORIENTATION_TAG] = image.getexif().get(ORIENTATION_TAG, 1)
-            # Frees the original's pixels before the rotation allocates another buffer.
-            image.close()
-        ImageOps.exif_transpose(copy, in_place=True)
+            yield image
     except Image.DecompressionBombError:
         raise size_error from None
     except (EOFError, OSError, RuntimeError, SyntaxError, ValueError):
         message = "image must be an intact JPEG, PNG or HEIC file"
         raise RuleViolationError("image_unreadable", message) from None
+
+
+def decode_image(content: bytes, max_pixel_count: int) -> Image.Image:
+    """Return the upright sRGB pixels on a white background, without metadata."""
+    with open_image(content, max_pixel_count) as image:
+        copy = copy_pixels(image)
+        if icc_profile := image.info.get("icc_profile"):
+            convert_to_srgb(copy, icc_profile)
+        # exif_transpose serialises every tag of its image and raises on a mistyped one.
+        copy.getexif()[ORIENTATION_TAG] = image.getexif().get(ORIENTATION_TAG, 1)
+        # Frees the original's pixels before the rotation allocates another buffer.
+        image.close()
+        ImageOps.exif_transpose(copy, in_place=True)
     return copy
+
+
+def depends_on_metadata(image: Image.Image) -> bool:
+    """Return False for a JPEG that has the same orientation and colours without its metadata."""
+    return not (
+        isinstance(image, JpegImageFile)
+        and [component_id for component_id, *_ in image.layer] == YCBCR_COMPONENT_IDS
+        # Adobe's segment can declare the components as RGB.
+        and "adobe" not in image.info
+        and image.getexif().get(ORIENTATION_TAG, 1) == 1
+        and is_srgb(image.info.get("icc_profile"))
+    )
+
+
+def is_srgb(icc_profile: bytes | None) -> bool:
+    """Return whether converting from icc_profile leaves colours unchanged, except for rounding."""
+    if not icc_profile:
+        return True
+    converted_colours = SAMPLE_COLOURS.copy()
+    convert_to_srgb(converted_colours, icc_profile)
+    difference = ImageChops.difference(converted_colours, SAMPLE_COLOURS)
+    return max(difference.tobytes()) <= MAX_ROUNDING_DIFFERENCE
 
 
 def convert_to_srgb(image: Image.Image, icc_profile: bytes) -> None:

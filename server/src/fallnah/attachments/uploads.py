@@ -6,7 +6,14 @@ from pathlib import Path
 from uuid import UUID
 
 from fallnah.attachments import rules
-from fallnah.attachments.images import decode_image, encode_jpeg, encode_png
+from fallnah.attachments.images import (
+    decode_image,
+    depends_on_metadata,
+    encode_jpeg,
+    encode_png,
+    open_image,
+)
+from fallnah.attachments.jpeg import remove_metadata
 from fallnah.errors import RuleViolationError
 from fallnah.media import store_files
 from fallnah.models.attachments import AttachmentKind
@@ -48,6 +55,8 @@ def convert_upload(content: bytes) -> tuple[rules.FileType, list[bytes]]:
     file_type = validate_content(content)
     if file_type not in rules.PHOTO_TYPES:
         return file_type, [content]
+    if file_type == rules.JPEG and (contents := copy_jpeg(content)):
+        return file_type, contents
     image = decode_image(content, MAX_PHOTO_PIXEL_COUNT)
     if file_type == rules.PNG:
         content = encode_png(image)
@@ -55,6 +64,18 @@ def convert_upload(content: bytes) -> tuple[rules.FileType, list[bytes]]:
         file_type, content = rules.JPEG, encode_jpeg(image)
     image.thumbnail(THUMBNAIL_SIZE)
     return file_type, [content, encode_jpeg(image)]
+
+
+def copy_jpeg(content: bytes) -> list[bytes] | None:
+    """Return content without metadata and its thumbnail, or None if it must be re-encoded."""
+    with open_image(content, MAX_PHOTO_PIXEL_COUNT) as image:
+        copy = None if depends_on_metadata(image) else remove_metadata(content)
+    if copy is None:
+        return None
+    with open_image(copy, MAX_PHOTO_PIXEL_COUNT) as image:
+        # Decodes at a reduced scale, but reads the whole scan and so detects a damaged copy.
+        image.thumbnail(THUMBNAIL_SIZE, reducing_gap=1)
+        return [copy, encode_jpeg(image)]
 
 
 def validate_content(content: bytes) -> rules.FileType:

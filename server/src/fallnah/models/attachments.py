@@ -24,7 +24,7 @@ class Attachment(Base):
     content_type: Mapped[str]
     caption: Mapped[str]
     size_bytes: Mapped[int]
-    # The hash of the bytes as uploaded, before a photo is re-encoded. It identifies a retry.
+    # The hash of the bytes as uploaded, before a photo loses its metadata. It identifies a retry.
     upload_sha256: Mapped[str]
     uploaded_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     uploaded_at: Mapped[dt.datetime]
