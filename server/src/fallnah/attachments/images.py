@@ -73,15 +73,20 @@ def is_srgb(icc_profile: bytes | None) -> bool:
     if not icc_profile:
         return True
     converted_colours = SAMPLE_COLOURS.copy()
-    convert_to_srgb(converted_colours, icc_profile)
+    # Optimising the transform takes longer than it saves on so few pixels.
+    convert_to_srgb(converted_colours, icc_profile, ImageCms.Flags.NOOPTIMIZE)
     difference = ImageChops.difference(converted_colours, SAMPLE_COLOURS)
     return max(difference.tobytes()) <= MAX_ROUNDING_DIFFERENCE
 
 
-def convert_to_srgb(image: Image.Image, icc_profile: bytes) -> None:
+def convert_to_srgb(
+    image: Image.Image, icc_profile: bytes, flags: ImageCms.Flags = ImageCms.Flags.NONE
+) -> None:
     """Convert image in place. A damaged, greyscale or CMYK icc_profile leaves it unchanged."""
     with suppress(ImageCms.PyCMSError):
-        ImageCms.profileToProfile(image, BytesIO(icc_profile), SRGB_PROFILE, inPlace=True)
+        ImageCms.profileToProfile(
+            image, BytesIO(icc_profile), SRGB_PROFILE, inPlace=True, flags=flags
+        )
 
 
 def copy_pixels(image: Image.Image) -> Image.Image:
