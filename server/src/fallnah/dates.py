@@ -30,7 +30,7 @@ def get_local_date(instant: dt.datetime, timezone: str) -> dt.date:
 
 def list_days(first_day: dt.date, last_day: dt.date) -> list[dt.date]:
     """Return the days from first_day through last_day."""
-    return [first_day + index * ONE_DAY for index in range((last_day - first_day).days + 1)]
+    return list(map(dt.date.fromordinal, range(first_day.toordinal(), last_day.toordinal() + 1)))
 
 
 def get_start_of_day(day: dt.date, timezone: str) -> dt.datetime:

@@ -68,7 +68,10 @@ class DatedTarget:
 
 def find_target(targets: Sequence[DatedTarget], day: dt.date) -> DatedTarget | None:
     """Return the last of the ordered targets that has started by day."""
-    return next((target for target in reversed(targets) if target.valid_from <= day), None)
+    for target in reversed(targets):
+        if target.valid_from <= day:
+            return target
+    return None
 
 
 @dataclass(frozen=True, slots=True)
@@ -80,9 +83,11 @@ class WorkCalendar:
     def calculate_target_minutes(self, day: dt.date) -> int | None:
         """Return the target of day, or None if none applies."""
         target = find_target(self.targets, day)
-        is_inactive = any(first <= day <= last for first, last in self.inactive_periods)
-        if target is None or target.weekly_minutes is None or is_inactive:
+        if target is None or target.weekly_minutes is None:
             return None
+        for first_day, last_day in self.inactive_periods:
+            if first_day <= day <= last_day:
+                return None
         if day.isoweekday() not in target.workdays or day in self.holidays:
             return 0
         # The first workdays take the remainder, so that a full week sums to weekly_minutes.

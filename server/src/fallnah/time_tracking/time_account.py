@@ -125,11 +125,11 @@ async def load_day_balances(
     if not calendar.targets:
         return {}
     rows = await session.execute(
-        select(WorkSession.date, func.sum(WorkSession.worked_minutes).label("minutes"))
+        select(WorkSession.date, func.sum(WorkSession.worked_minutes))
         .where(WorkSession.user_id == member.id, ~WorkSession.removed)
         .group_by(WorkSession.date)
     )
-    worked_minutes = {row.date: row.minutes for row in rows}
+    worked_minutes = dict(rows.all())
     first_day = min(target.valid_from for target in calendar.targets)
     absent_days = {
         day

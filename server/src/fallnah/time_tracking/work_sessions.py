@@ -10,6 +10,7 @@ from fallnah.access.caller import Caller
 from fallnah.dates import ONE_DAY, Interval, get_current_date, get_current_instant, get_local_date
 from fallnah.errors import RuleViolationError
 from fallnah.models.time_tracking import Site, WorkSession
+from fallnah.rows import validate_rows
 from fallnah.time_tracking.rules import calculate_worked_minutes
 from fallnah.time_tracking.schemas import ClockState, WorkSessionResponse
 
@@ -58,7 +59,7 @@ async def load_work_sessions(
         .where(WorkSession.user_id == user_id, ~WorkSession.removed, condition)
         .order_by(*CHRONOLOGICAL_ORDER)
     )
-    return [WorkSessionResponse.model_validate(row) for row in rows]
+    return validate_rows(WorkSessionResponse, rows)
 
 
 async def load_clock_state(session: AsyncSession, caller: Caller) -> ClockState:
