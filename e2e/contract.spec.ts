@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { putAppointment } from '@/data/services/appointments';
 import { deleteEntry, fetchEntryPage, putEntry } from '@/data/services/entries';
 import { fetchSnapshot, postOfflineView } from '@/data/services/sync';
+import { getCurrentDate } from '@/domain/calendar';
 
 import { createFakeBackend, createRealBackend } from './support/contractBackends';
 import { expect, test } from './support/fixtures';
@@ -126,6 +127,12 @@ for (const [backendName, createBackend] of Object.entries(BACKEND_FACTORIES)) {
 
       expect(await listEntries(backend.managerApi)).toHaveLength(1);
       expect(await listEntries(colleague.api)).toEqual([]);
+    });
+
+    test('the snapshot has a recent entry as it was saved', async () => {
+      const entry = await saveEntry({ date: getCurrentDate(), lat: 51.5, lng: 7.46 });
+
+      expect(await fetchSnapshot(worker.api)).toMatchObject({ entries: [entry] });
     });
 
     test('a future date is refused', async () => {

@@ -10,7 +10,7 @@ export type Credentials = Schemas['ExchangeResponse'];
 export type Entry = Schemas['EntryResponse'];
 export type Goal = Schemas['GoalResponse'];
 export type Member = Schemas['MemberSummary'];
-export type Snapshot = Schemas['SnapshotResponse'];
+export type Snapshot = Omit<Schemas['SnapshotResponse'], 'entries'> & { entries: Entry[] };
 
 export type SyncState = 'conflict' | 'failed' | 'pending' | 'synced';
 

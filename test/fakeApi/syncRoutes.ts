@@ -1,9 +1,9 @@
-import type { Appointment, CaseFile } from '@/domain/types';
+import type { Appointment, CaseFile, Entry } from '@/domain/types';
 
 import { getScheduleWindow } from '@/domain/appointments';
 import { addMonths, getCurrentDate, toLocalDate, toMonth } from '@/domain/calendar';
 
-import { ORGANISATION } from '../factories';
+import { buildEntry, ORGANISATION } from '../factories';
 import { canOpenCase, canReadEntry, type FakeDatabase, isCaseMember } from './database';
 import { authorizeCase, Refusal, type RouteHandler } from './request';
 
@@ -31,6 +31,12 @@ function listAppointments(
     .map((appointment) => ({ ...appointment, documented: documentedIds.has(appointment.id) }));
 }
 
+function convertToColumns(entries: Entry[]) {
+  return Object.fromEntries(
+    Object.keys(buildEntry()).map((name) => [name, entries.map((entry) => entry[name])]),
+  );
+}
+
 export const syncRoutes: Record<string, RouteHandler> = {
   'GET /cases/{id}': (request) =>
     buildCaseResponse(request.database, authorizeCase(request, request.pathIds[0])),
@@ -52,7 +58,7 @@ export const syncRoutes: Record<string, RouteHandler> = {
     );
     const caseIds = new Set(cases.map(({ id }) => id));
     const { lastDate } = getScheduleWindow(getCurrentDate());
-    return {
+    const snapshot = {
       appointments: listAppointments(
         database,
         ({ caseId, start, workerId }) =>
@@ -78,6 +84,7 @@ export const syncRoutes: Record<string, RouteHandler> = {
       user: { ...user, orgId: ORGANISATION.id },
       ...database.snapshotFields,
     };
+    return { ...snapshot, entries: convertToColumns(snapshot.entries) };
   },
   'POST /cases/{id}/views'({ body, database, pathIds, user }) {
     database.caseViews.set(body.id, { at: body.at, caseId: pathIds[0], userId: user.id });

@@ -15,6 +15,13 @@ def convert_to_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
+def convert_to_columns(result: Result[*tuple[Any, ...]]) -> dict[str, tuple[Any, ...]]:
+    """Return the values of each column, in the order of the rows."""
+    column_names = list(result.keys())
+    columns = list(zip(*result.all(), strict=True)) or [()] * len(column_names)
+    return dict(zip(column_names, columns, strict=True))
+
+
 @cache
 def build_list_adapter(model: type[BaseModel]) -> TypeAdapter[list[Any]]:
     return TypeAdapter(list[model])  # type: ignore[valid-type]

@@ -1,4 +1,5 @@
 import datetime as dt
+from operator import itemgetter
 
 import pytest
 from sqlalchemy import delete, select
@@ -31,7 +32,8 @@ async def get_snapshot(client):
 
 
 async def list_ids(client, field):
-    return [item["id"] for item in (await get_snapshot(client))[field]]
+    items = (await get_snapshot(client))[field]
+    return items["id"] if field == "entries" else [item["id"] for item in items]
 
 
 async def test_worker_gets_assigned_and_led_cases_only(worker_client, worker, case, case_lead):
@@ -151,6 +153,30 @@ async def test_closed_case_has_no_open_documentation(worker_client, case, worker
     await update_row(case, status="closed")
 
     assert await list_ids(worker_client, "appointments") == []
+
+
+async def test_entry_columns_hold_the_fields_of_the_listed_entries(worker_client, case, worker):
+    await create_entry(case, worker, text="First", place="Büro", lat=51.5, lng=7.46)
+    await create_entry(case, worker, text="Second", duration_minutes=90)
+    page = (await worker_client.get(f"/cases/{case.id}/entries")).json()
+
+    columns = (await get_snapshot(worker_client))["entries"]
+
+    entries = [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
+    assert sorted(entries, key=itemgetter("id")) == sorted(page["items"], key=itemgetter("id"))
+
+
+@pytest.mark.parametrize(
+    ("accepted_codings", "expected_coding"),
+    [("gzip, deflate, br, zstd", "br"), ("gzip", "gzip"), ("identity", None)],
+)
+async def test_content_coding_is_negotiated(worker_client, case, accepted_codings, expected_coding):
+    response = await worker_client.get(
+        "/sync/snapshot", headers={"Accept-Encoding": accepted_codings}
+    )
+
+    assert response.headers.get("Content-Encoding") == expected_coding
+    assert response.json()["cases"][0]["id"] == str(case.id)
 
 
 @pytest.fixture

@@ -5,8 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
 from fallnah.appointments.queries import IS_DOCUMENTED
+from fallnah.cases.queries import get_case
 from fallnah.cases.schemas import CaseResponse
-from fallnah.cases.service import get_case, lock_case
+from fallnah.cases.service import lock_case
 from fallnah.dates import get_current_instant
 from fallnah.models.appointments import Appointment
 from fallnah.models.cases import CaseStatus

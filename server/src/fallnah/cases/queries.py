@@ -1,97 +1,112 @@
-"""Builds case responses in a fixed number of queries, whatever the number of cases."""
+"""Builds case responses in one query, whatever the number of cases."""
 
 import datetime as dt
-from collections.abc import Mapping
-from uuid import UUID
+from functools import cache
+from typing import Any
 
-from sqlalchemy import ColumnElement, Date, DateTime, cast, func, null, select
+from sqlalchemy import JSON, DateTime, Label, Select, bindparam, cast, func, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fallnah.access.caller import Caller
+from fallnah.access.authorization import AuthorizedCase
+from fallnah.access.caller import Caller, CallerPlaceholder
 from fallnah.access.policy import build_case_filter
-from fallnah.cases.schemas import ApprovalPeriodResponse, CaseResponse, GoalResponse
-from fallnah.database import build_id_filter
-from fallnah.dates import format_month
+from fallnah.cases.schemas import CaseResponse
 from fallnah.models.cases import ApprovalPeriod, Case, CaseAssignment, Goal
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import WelfareOffice
-from fallnah.rows import convert_to_dicts
+from fallnah.rows import validate_rows
 
-CasesById = Mapping[UUID, CaseResponse]
+Query = Select[*tuple[Any, ...]]
 
-
-async def load_cases(
-    session: AsyncSession,
-    caller: Caller,
-    condition: ColumnElement[bool],
-    usage_start_date: dt.date = dt.date.min,
-) -> list[CaseResponse]:
-    """Return the cases that match condition and that caller may open. Writes no access log."""
-    rows = await session.execute(
-        select(Case.__table__, WelfareOffice.name.label("welfare_office"))
-        .join_from(Case, WelfareOffice)
-        .where(build_case_filter(caller), condition)
-        .order_by(Case.name, Case.id)
-    )
-    cases = {
-        row["id"]: CaseResponse(
-            **row, assigned_worker_ids=[], approval_periods=[], goals=[], used_minutes_by_month={}
-        )
-        for row in convert_to_dicts(rows)
-    }
-    await add_assignments(session, cases)
-    await add_approval_periods(session, cases, include_rates=caller.is_manager)
-    await add_goals(session, cases)
-    await add_used_minutes(session, cases, usage_start_date)
-    return list(cases.values())
+ASSIGNED_WORKER_IDS = (
+    select(CaseAssignment.worker_id)
+    .where(CaseAssignment.case_id == Case.id)
+    .order_by(CaseAssignment.worker_id)
+)
+GOALS = (
+    select(Goal.id, Goal.text, Goal.achieved)
+    .where(Goal.case_id == Case.id, ~Goal.deleted)
+    .order_by(Goal.sort_index, Goal.id)
+)
 
 
-async def add_assignments(session: AsyncSession, cases: CasesById) -> None:
-    rows = await session.execute(
-        select(CaseAssignment.case_id, CaseAssignment.worker_id)
-        .where(build_id_filter(CaseAssignment.case_id, cases))
-        .order_by(CaseAssignment.worker_id)
-    )
-    for case_id, worker_id in rows:
-        cases[case_id].assigned_worker_ids.append(worker_id)
+def build_json_list(name: str, query: Query) -> Label[Any]:
+    """Select the rows of query, which refers to Case, as a list of dicts in their order."""
+    rows = query.correlate(Case).subquery(name)
+    array = func.array(select(rows.table_valued()).scalar_subquery())
+    return func.to_json(array, type_=JSON).label(name)
 
 
-async def add_approval_periods(
-    session: AsyncSession, cases: CasesById, *, include_rates: bool
-) -> None:
-    rows = await session.execute(
+def build_periods_query(*, include_rates: bool) -> Query:
+    return (
         select(
             ApprovalPeriod.id,
-            ApprovalPeriod.case_id,
             ApprovalPeriod.start_date,
             ApprovalPeriod.end_date,
             ApprovalPeriod.granted_minutes_per_month,
             (ApprovalPeriod.rate_cents if include_rates else null()).label("rate_cents"),
         )
-        .where(build_id_filter(ApprovalPeriod.case_id, cases))
+        .where(ApprovalPeriod.case_id == Case.id)
         .order_by(ApprovalPeriod.start_date)
     )
-    for row in convert_to_dicts(rows):
-        cases[row["case_id"]].approval_periods.append(ApprovalPeriodResponse(**row))
 
 
-async def add_goals(session: AsyncSession, cases: CasesById) -> None:
-    rows = await session.execute(
-        select(Goal.id, Goal.case_id, Goal.text, Goal.achieved)
-        .where(build_id_filter(Goal.case_id, cases), ~Goal.deleted)
-        .order_by(Goal.sort_index, Goal.id)
+def build_used_minutes_column() -> Label[Any]:
+    month = func.to_char(cast(Entry.date, DateTime), "YYYY-MM").label("month")
+    months = (
+        select(month, func.sum(Entry.duration_minutes).label("minutes"))
+        .where(
+            Entry.case_id == Case.id, Entry.date >= bindparam("usage_start_date"), ~Entry.deleted
+        )
+        .group_by(month)
+        .correlate(Case)
+        .subquery("months")
     )
-    for row in convert_to_dicts(rows):
-        cases[row["case_id"]].goals.append(GoalResponse(**row))
+    # jsonb sorts its keys, which keeps the snapshot's ETag stable.
+    minutes_by_month = select(func.jsonb_object_agg(months.c.month, months.c.minutes))
+    return func.coalesce(
+        minutes_by_month.scalar_subquery(), func.jsonb_build_object(), type_=JSON
+    ).label("used_minutes_by_month")
 
 
-async def add_used_minutes(session: AsyncSession, cases: CasesById, start_date: dt.date) -> None:
-    month_start = cast(func.date_trunc("month", cast(Entry.date, DateTime)), Date).label("month")
-    rows = await session.execute(
-        select(Entry.case_id, month_start, func.sum(Entry.duration_minutes))
-        .where(build_id_filter(Entry.case_id, cases), Entry.date >= start_date, ~Entry.deleted)
-        .group_by(Entry.case_id, month_start)
-        .order_by(month_start)
+def build_cases_query(caller: CallerPlaceholder) -> Query:
+    return (
+        select(
+            Case.__table__,
+            WelfareOffice.name.label("welfare_office"),
+            func.array(ASSIGNED_WORKER_IDS.scalar_subquery()).label("assigned_worker_ids"),
+            build_json_list(
+                "approval_periods", build_periods_query(include_rates=caller.is_manager)
+            ),
+            build_json_list("goals", GOALS),
+            build_used_minutes_column(),
+        )
+        .join_from(Case, WelfareOffice)
+        .where(build_case_filter(caller))
     )
-    for case_id, first_day, used_minutes in rows:
-        cases[case_id].used_minutes_by_month[format_month(first_day)] = used_minutes
+
+
+@cache
+def build_case_query(caller: CallerPlaceholder) -> Query:
+    return build_cases_query(caller).where(Case.id == bindparam("case_id"))
+
+
+@cache
+def build_unarchived_cases_query(caller: CallerPlaceholder) -> Query:
+    return build_cases_query(caller).where(Case.status != "archived").order_by(Case.name, Case.id)
+
+
+async def get_case(session: AsyncSession, case: AuthorizedCase) -> CaseResponse:
+    parameters = case.caller.parameters | {"case_id": case.id, "usage_start_date": dt.date.min}
+    result = await session.execute(build_case_query(case.caller.placeholder), parameters)
+    [response] = validate_rows(CaseResponse, result)
+    return response
+
+
+async def load_unarchived_cases(
+    session: AsyncSession, caller: Caller, usage_start_date: dt.date
+) -> list[CaseResponse]:
+    """Return the unarchived cases that caller may open. Writes no access log."""
+    parameters = caller.parameters | {"usage_start_date": usage_start_date}
+    result = await session.execute(build_unarchived_cases_query(caller.placeholder), parameters)
+    return validate_rows(CaseResponse, result)

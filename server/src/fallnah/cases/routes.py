@@ -7,7 +7,7 @@ from fastapi.responses import JSONResponse
 from fallnah.access.authorization import authorize_case
 from fallnah.access.conflicts import run_versioned_edit
 from fallnah.auth.dependencies import CurrentCaller, CurrentManager
-from fallnah.cases import access_log, archive, lifecycle, service
+from fallnah.cases import access_log, archive, lifecycle, queries, service
 from fallnah.cases.schemas import (
     AccessLogPage,
     ArchivedCasePage,
@@ -43,7 +43,7 @@ async def create_case(
 @router.get("/cases/{case_id}")
 async def get_case(case_id: UUID, session: DatabaseSession, caller: CurrentCaller) -> CaseResponse:
     case = await authorize_case(session, caller, case_id, "view")
-    return await service.get_case(session, case)
+    return await queries.get_case(session, case)
 
 
 @router.put("/cases/{case_id}", response_model=CaseResponse, responses=CONFLICT_RESPONSE)

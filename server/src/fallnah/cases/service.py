@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase, authorize_case
 from fallnah.access.caller import Caller
-from fallnah.cases.queries import load_cases
+from fallnah.cases.queries import get_case
 from fallnah.cases.rules import find_overlap_date
 from fallnah.cases.schemas import (
     ApprovalPeriodRequest,
@@ -22,11 +22,6 @@ from fallnah.models.cases import ApprovalPeriod, Case, CaseAssignment, Goal
 from fallnah.models.organisations import WelfareOffice
 
 CASE_COLUMNS = {"name", "client_ref", "help_type", "welfare_office_id", "case_lead_id"}
-
-
-async def get_case(session: AsyncSession, case: AuthorizedCase) -> CaseResponse:
-    [response] = await load_cases(session, case.caller, Case.id == case.id)
-    return response
 
 
 async def lock_case(session: AsyncSession, case: AuthorizedCase) -> Case:

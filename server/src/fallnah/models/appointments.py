@@ -21,7 +21,7 @@ class Appointment(Base):
             "start",
             postgresql_include=["id", "end", "place", "cancellation"],
         ),
-        Index(None, "case_id", "start"),
+        Index(None, "case_id", "start", postgresql_include=["worker_id"]),
     )
 
     id: Mapped[PrimaryKey]

@@ -38,7 +38,7 @@ class Entry(EntryColumns, Base):
             "date",
             "start_time",
             "id",
-            postgresql_include=["duration_minutes"],
+            postgresql_include=["duration_minutes", "worker_id", "updated_by_id"],
             postgresql_where="NOT deleted",
         ),
         Index(
@@ -67,6 +67,7 @@ class EntryRevision(EntryColumns, Base):
     """A superseded version of an entry. The current version is the row in `entries`."""
 
     __tablename__ = "entry_revisions"
+    __table_args__ = (Index(None, "case_id", "updated_by_id"),)
 
     entry_id: Mapped[UUID] = mapped_column(ForeignKey("entries.id"), primary_key=True)
     version: Mapped[int] = mapped_column(primary_key=True)

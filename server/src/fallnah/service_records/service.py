@@ -8,7 +8,8 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
-from fallnah.cases.service import get_case, lock_case
+from fallnah.cases.queries import get_case
+from fallnah.cases.service import lock_case
 from fallnah.dates import get_current_instant
 from fallnah.entries.queries import build_month_filter
 from fallnah.errors import NoAccessError, RuleViolationError

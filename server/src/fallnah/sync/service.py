@@ -20,7 +20,7 @@ def collect_case_ids(snapshot: SnapshotResponse) -> set[UUID]:
     return {
         *(case.id for case in snapshot.cases),
         *(appointment.case_id for appointment in snapshot.appointments),
-        *(entry.case_id for entry in snapshot.entries),
+        *snapshot.entries.case_id,
     }
 
 
