@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
 from fallnah.access.log import log_access
-from fallnah.billing.lines import load_lines
+from fallnah.billing.lines import load_billable_lines
 from fallnah.billing.numbering import lock_billing
 from fallnah.billing.pdf import DOCUMENT_NAMES
 from fallnah.billing.queries import load_invoices, load_positions
@@ -42,7 +42,7 @@ async def export_month(session: AsyncSession, caller: Caller, month: str) -> byt
         session, caller, Invoice.month == month, Invoice.status != "draft"
     )
     positions_by_invoice = await load_positions(session, [invoice.id for invoice in invoices])
-    lines = [line for line in await load_lines(session, caller, month) if line.positions]
+    lines = await load_billable_lines(session, caller, month)
     await log_access(session, caller, {item.case_id for item in [*invoices, *lines]}, "export")
 
     output = io.StringIO()

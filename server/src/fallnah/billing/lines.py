@@ -2,6 +2,7 @@
 
 import datetime as dt
 from collections import defaultdict
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -87,6 +88,25 @@ async def load_lines(
     case_filter = and_(build_case_filter(caller), *case_conditions)
     hours_by_case = await load_unbilled_hours(session, month, case_filter, is_unbilled)
     undocumented_counts = await count_undocumented_appointments(session, caller, month, case_filter)
+    return await build_lines(session, month, hours_by_case, undocumented_counts)
+
+
+async def load_billable_lines(
+    session: AsyncSession, caller: Caller, month: str
+) -> list[BillingLine]:
+    """Return the lines with positions, without counting their undocumented appointments."""
+    hours_by_case = await load_unbilled_hours(
+        session, month, build_case_filter(caller), IS_UNBILLED
+    )
+    return [line for line in await build_lines(session, month, hours_by_case, {}) if line.positions]
+
+
+async def build_lines(
+    session: AsyncSession,
+    month: str,
+    hours_by_case: Mapping[UUID, UnbilledHours],
+    undocumented_counts: Mapping[UUID, int],
+) -> list[BillingLine]:
     rows = await session.execute(
         select(
             Case.id.label("case_id"),

@@ -51,6 +51,7 @@ class Entry(EntryColumns, Base):
         Index(
             None, "appointment_id", postgresql_where="appointment_id IS NOT NULL AND NOT deleted"
         ),
+        Index(None, "date", postgresql_where="NOT deleted"),
         Index(None, "service_record_id", postgresql_where="service_record_id IS NOT NULL"),
         Index(None, "invoice_id", postgresql_where="invoice_id IS NOT NULL"),
     )

@@ -38,7 +38,7 @@ HELP_TYPE_NAMES: dict[HelpType, str] = {
 
 
 def format_date(day: dt.date) -> str:
-    return f"{day:%d.%m.%Y}"
+    return f"{day.day:02}.{day.month:02}.{day.year}"
 
 
 def format_month_name(month: str) -> str:
