@@ -41,7 +41,6 @@ export function buildApprovalPeriod(fields: Partial<ApprovalPeriod> = {}): Appro
   return {
     endDate: '2027-06-30',
     grantedMinutesPerMonth: 1200,
-    id: generateUuid(),
     rateCents: 6250,
     startDate: '2026-07-01',
     ...fields,

@@ -40,7 +40,6 @@ def build_json_list(name: str, query: Query) -> Label[Any]:
 def build_periods_query(*, include_rates: bool) -> Query:
     return (
         select(
-            ApprovalPeriod.id,
             ApprovalPeriod.start_date,
             ApprovalPeriod.end_date,
             ApprovalPeriod.granted_minutes_per_month,

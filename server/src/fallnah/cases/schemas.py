@@ -64,7 +64,6 @@ class ArchiveSearchRequest(ApiModel):
 
 
 class ApprovalPeriodResponse(ApiModel):
-    id: UUID
     start_date: dt.date
     end_date: dt.date
     granted_minutes_per_month: int
