@@ -17,6 +17,11 @@ from fallnah.media import get_file_path
 router = APIRouter(tags=["attachments"])
 
 
+class LargeChunkFileResponse(FileResponse):
+    # Each chunk is a call to the thread pool, and the default splits a photo into 16.
+    chunk_size = 512 * 1024
+
+
 @router.post("/attachments")
 async def create_attachment(
     body: Annotated[AttachmentRequest, File()],
@@ -54,7 +59,7 @@ async def download_file(
     """An attachment, a thumbnail, a service record or, for managers, an invoice."""
     download = await authorize_download(session, caller, key)
     path = get_file_path(settings.media_directory, key)
-    return FileResponse(
+    return LargeChunkFileResponse(
         path,
         media_type=download.content_type,
         filename=download.file_name,

@@ -13,7 +13,7 @@ Cancellation = Literal["cancelled", "notMet"]
 class Appointment(Base):
     __tablename__ = "appointments"
     __table_args__ = (
-        # Covers the search for open documentation, which reads a worker's whole history on a case.
+        # Both cover the search for open documentation, which reads the whole history of a case.
         Index(
             None,
             "worker_id",
@@ -21,7 +21,12 @@ class Appointment(Base):
             "start",
             postgresql_include=["id", "end", "place", "cancellation"],
         ),
-        Index(None, "case_id", "start", postgresql_include=["worker_id"]),
+        Index(
+            None,
+            "case_id",
+            "start",
+            postgresql_include=["id", "worker_id", "end", "place", "cancellation"],
+        ),
     )
 
     id: Mapped[PrimaryKey]

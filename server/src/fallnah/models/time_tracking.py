@@ -51,7 +51,8 @@ class WorkSession(Base):
 
     __tablename__ = "work_sessions"
     __table_args__ = (
-        Index(None, "user_id", "date"),
+        # Covers the time account, which sums a user's whole history.
+        Index(None, "user_id", "date", postgresql_include=["worked_minutes", "removed"]),
         Index(None, "user_id", "start"),
         Index(None, "user_id", "end"),
     )

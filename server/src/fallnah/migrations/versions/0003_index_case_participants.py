@@ -20,7 +20,7 @@ def upgrade() -> None:
         "ix_appointments_case_id_start",
         "appointments",
         ["case_id", "start"],
-        postgresql_include=["worker_id"],
+        postgresql_include=["id", "worker_id", "end", "place", "cancellation"],
     )
     op.create_index(
         "ix_entry_revisions_case_id_updated_by_id", "entry_revisions", ["case_id", "updated_by_id"]
