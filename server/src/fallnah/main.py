@@ -7,7 +7,7 @@ from importlib.metadata import version
 
 from fastapi import Depends, FastAPI
 from sqlalchemy import select
-from starlette_compress import DEFAULT_CONTENT_TYPES, CompressMiddleware
+from starlette.middleware.gzip import GZipMiddleware
 
 from fallnah.appointments import routes as appointment_routes
 from fallnah.attachments import routes as attachment_routes
@@ -93,13 +93,7 @@ def build_api() -> FastAPI:
 
     app.add_middleware(UploadLimitMiddleware)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(
-        CompressMiddleware,
-        content_types=DEFAULT_CONTENT_TYPES | {"text/csv"},
-        # The lowest quality that keeps a worker's snapshot under 100 kB. Zstandard does not.
-        brotli_quality=5,
-        zstd=False,
-    )
+    app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(RequestContextMiddleware)
     register_error_handlers(app)
     return app

@@ -2,7 +2,9 @@ import hashlib
 from typing import Annotated
 from uuid import UUID
 
+import brotli
 from fastapi import APIRouter, Header, Response
+from fastapi.concurrency import run_in_threadpool
 
 from fallnah.access.log import log_access
 from fallnah.auth.dependencies import CurrentCaller
@@ -10,6 +12,10 @@ from fallnah.database import DatabaseSession
 from fallnah.sync import service
 from fallnah.sync.schemas import OfflineViewRequest, OfflineViewResponse, SnapshotResponse
 from fallnah.sync.snapshot import build_snapshot
+
+# The lowest quality that keeps a worker's snapshot under 100 kB. Other responses use the cheaper
+# GZipMiddleware, which leaves an encoded body unchanged.
+BROTLI_QUALITY = 5
 
 router = APIRouter(tags=["sync"])
 
@@ -23,12 +29,16 @@ async def get_snapshot(
     session: DatabaseSession,
     caller: CurrentCaller,
     if_none_match: Annotated[str | None, Header()] = None,
+    accept_encoding: Annotated[str, Header(include_in_schema=False)] = "",
 ) -> Response:
     snapshot = await build_snapshot(session, caller)
     body = snapshot.model_dump_json(by_alias=True).encode()
     headers = {"ETag": f'W/"{hashlib.sha256(body).hexdigest()}"'}
     if if_none_match == headers["ETag"]:
         return Response(status_code=304, headers=headers)
+    if "br" in map(str.strip, accept_encoding.split(",")):
+        body = await run_in_threadpool(brotli.compress, body, quality=BROTLI_QUALITY)
+        headers |= {"Content-Encoding": "br", "Vary": "Accept-Encoding"}
     await log_access(session, caller, service.collect_case_ids(snapshot), "sync")
     return Response(body, headers=headers, media_type="application/json")
 
