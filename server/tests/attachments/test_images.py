@@ -1,9 +1,11 @@
 import struct
+from io import BytesIO
 
 import pytest
+from PIL import Image
 
 from fallnah.attachments.images import decode_image
-from fallnah.attachments.uploads import MAX_PHOTO_PIXEL_COUNT
+from fallnah.attachments.uploads import MAX_PHOTO_PIXEL_COUNT, convert_upload
 from tests.attachments.uploads import SWAPPED_PROFILE, build_photo
 
 # Each EXIF field is a tag, a type, a count and a value.
@@ -31,6 +33,16 @@ def test_photo_with_a_mistyped_exif_tag_is_rotated(field_name):
     exif = build_exif(ROTATION_FIELD, MISTYPED_FIELDS[field_name])
 
     assert decode_photo("JPEG", exif=exif).size == (40, 60)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_orientation_with_a_count_beyond_the_exif_data_is_ignored(image_format):
+    exif = build_exif((274, 3, 100, b"\6\0\0\0"))
+
+    _, [photo, _] = convert_upload(build_photo(image_format, size=(60, 40), exif=exif))
+
+    assert Image.open(BytesIO(photo)).size == (60, 40)
 
 
 def test_colour_profile_is_converted_to_srgb():

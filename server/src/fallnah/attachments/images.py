@@ -49,11 +49,20 @@ def decode_image(content: bytes, max_pixel_count: int) -> Image.Image:
         if icc_profile := image.info.get("icc_profile"):
             convert_to_srgb(copy, icc_profile)
         # exif_transpose serialises every tag of its image and raises on a mistyped one.
-        copy.getexif()[ORIENTATION_TAG] = image.getexif().get(ORIENTATION_TAG, 1)
+        copy.getexif()[ORIENTATION_TAG] = get_orientation(image)
         # Frees the original's pixels before the rotation allocates another buffer.
         image.close()
         ImageOps.exif_transpose(copy, in_place=True)
     return copy
+
+
+def get_orientation(image: Image.Image) -> object:
+    """Return the value of the orientation tag, or 1 (upright) if it is missing or unreadable."""
+    try:
+        return image.getexif().get(ORIENTATION_TAG, 1)
+    except IndexError:
+        # Pillow raises this if the tag's count exceeds the EXIF data.
+        return 1
 
 
 def depends_on_metadata(image: Image.Image) -> bool:
@@ -63,7 +72,7 @@ def depends_on_metadata(image: Image.Image) -> bool:
         and [component_id for component_id, *_ in image.layer] == YCBCR_COMPONENT_IDS
         # Adobe's segment can declare the components as RGB.
         and "adobe" not in image.info
-        and image.getexif().get(ORIENTATION_TAG, 1) == 1
+        and get_orientation(image) == 1
         and is_srgb(image.info.get("icc_profile"))
     )
 
