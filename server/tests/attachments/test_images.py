@@ -51,3 +51,10 @@ def test_colour_profile_is_converted_to_srgb():
 
 def test_damaged_colour_profile_is_ignored():
     assert decode_photo("PNG", icc_profile=b"damaged").getpixel((0, 0)) == NAVY
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_thumbnail_of_a_very_wide_image_is_one_pixel_high(image_format):
+    _, (_, thumbnail) = convert_upload(build_photo(image_format, size=(5000, 5)))
+
+    assert Image.open(BytesIO(thumbnail)).size == (400, 1)

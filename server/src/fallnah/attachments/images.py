@@ -14,6 +14,7 @@ from fallnah.errors import RuleViolationError
 register_heif_opener()
 
 JPEG_QUALITY = 88
+MAX_THUMBNAIL_SIDE = 400
 ORIENTATION_TAG = ExifTags.Base.Orientation
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 YCBCR_COMPONENT_IDS = [1, 2, 3]
@@ -122,3 +123,12 @@ def encode_png(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "PNG")
     return output.getvalue()
+
+
+def encode_thumbnail(image: Image.Image) -> bytes:
+    """`Image.thumbnail` is not used, because it reduces a very wide image to a height of 0."""
+    scale = min(MAX_THUMBNAIL_SIDE / max(image.size), 1)
+    size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
+    # A JPEG that has not been decoded yet is then decoded at a reduced scale.
+    image.draft(None, size)
+    return encode_jpeg(image.resize(size, reducing_gap=2))

@@ -11,6 +11,7 @@ from fallnah.attachments.images import (
     depends_on_metadata,
     encode_jpeg,
     encode_png,
+    encode_thumbnail,
     open_image,
 )
 from fallnah.attachments.jpeg import remove_metadata
@@ -19,7 +20,6 @@ from fallnah.media import store_files
 from fallnah.models.attachments import AttachmentKind
 
 MAX_PHOTO_PIXEL_COUNT = 65_000_000
-THUMBNAIL_SIZE = (400, 400)
 # Converting a photo takes about 8 bytes per pixel. A single thread bounds that to one photo; with a
 # lock, each thread's malloc arena could retain its own freed pixel buffers.
 DECODING_EXECUTOR = ThreadPoolExecutor(max_workers=1)
@@ -62,8 +62,7 @@ def convert_upload(content: bytes) -> tuple[rules.FileType, list[bytes]]:
         content = encode_png(image)
     else:
         file_type, content = rules.JPEG, encode_jpeg(image)
-    image.thumbnail(THUMBNAIL_SIZE)
-    return file_type, [content, encode_jpeg(image)]
+    return file_type, [content, encode_thumbnail(image)]
 
 
 def copy_jpeg(content: bytes) -> list[bytes] | None:
@@ -74,8 +73,7 @@ def copy_jpeg(content: bytes) -> list[bytes] | None:
         return None
     with open_image(copy, MAX_PHOTO_PIXEL_COUNT) as image:
         # Decodes at a reduced scale, but reads the whole scan and so detects a damaged copy.
-        image.thumbnail(THUMBNAIL_SIZE, reducing_gap=1)
-        return [copy, encode_jpeg(image)]
+        return [copy, encode_thumbnail(image)]
 
 
 def validate_content(content: bytes) -> rules.FileType:
