@@ -125,8 +125,10 @@ async def list_unattended_visits(session: AsyncSession, caller: Caller) -> Unatt
         CaseAssignment.case_id == Case.id, CaseAssignment.worker_id == User.id
     )
     is_outside_case = and_(User.role == "worker", User.id != Case.case_lead_id, ~is_assigned)
+    # In WHERE, PostgreSQL would look for the entries of every planned visit of the organisation.
+    visit_count = func.count().filter(~IS_DOCUMENTED).label("visit_count")
     rows = await session.execute(
-        select(Appointment.case_id, Appointment.worker_id, func.count().label("visit_count"))
+        select(Appointment.case_id, Appointment.worker_id, visit_count)
         .join_from(Appointment, Case)
         .join(User, User.id == Appointment.worker_id)
         .where(
@@ -135,9 +137,9 @@ async def list_unattended_visits(session: AsyncSession, caller: Caller) -> Unatt
             Appointment.start > get_current_instant(),
             Appointment.cancellation.is_(None),
             or_(~User.active, is_outside_case),
-            ~IS_DOCUMENTED,
         )
         .group_by(Appointment.case_id, Appointment.worker_id)
+        .having(visit_count > 0)
         .order_by(func.min(Appointment.start), Appointment.case_id, Appointment.worker_id)
     )
     return UnattendedVisitList(items=validate_rows(UnattendedVisitCount, rows))
