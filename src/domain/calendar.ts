@@ -16,6 +16,8 @@ declare module 'luxon' {
 Settings.throwOnInvalid = true;
 // Keeps digits Latin on phones whose locale uses another numbering system.
 Settings.defaultLocale = 'en-US';
+// Applies until the first unlock, so that Intl loads the zone's rules while the prompt is open.
+Settings.defaultZone = 'Europe/Berlin';
 
 export function setOrganisationTimezone(timezone: string): void {
   Settings.defaultZone = new CachedZone(timezone);

@@ -10,15 +10,13 @@ export type OpenDocumentation = {
   standaloneDrafts: EntryDraft[];
 };
 
-export function selectOpenDocumentation(
-  {
-    appointments,
-    casesById,
-  }: { appointments: LocalAppointment[]; casesById: Map<string, CaseFile> },
-  drafts: EntryDraft[],
+type Schedule = { appointments: LocalAppointment[]; casesById: Map<string, CaseFile> };
+
+export function selectOpenAppointments(
+  { appointments, casesById }: Schedule,
   now: string,
-): OpenDocumentation {
-  const openAppointments = sortByStart(
+): LocalAppointment[] {
+  return sortByStart(
     appointments.filter(
       (appointment) =>
         needsDocumentation(appointment) &&
@@ -26,6 +24,14 @@ export function selectOpenDocumentation(
         casesById.get(appointment.caseId)?.status === 'active',
     ),
   );
+}
+
+export function selectOpenDocumentation(
+  schedule: Schedule,
+  drafts: EntryDraft[],
+  now: string,
+): OpenDocumentation {
+  const openAppointments = selectOpenAppointments(schedule, now);
   const linkedDrafts = new Set(openAppointments.map(({ id }) => findAppointmentDraft(drafts, id)));
   return { openAppointments, standaloneDrafts: drafts.filter((draft) => !linkedDrafts.has(draft)) };
 }

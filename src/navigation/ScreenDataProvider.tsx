@@ -3,22 +3,23 @@ import { type ReactElement, type ReactNode, use, useDeferredValue } from 'react'
 
 import { WorkingSetContext } from '@/hooks/sync/useWorkingSet';
 
-type Props = { children: ReactNode };
+type Props = { children: ReactNode; route: { name: string } };
 
 /**
- * Mounts its screen once there is a working set. A covered screen receives each change in a
- * background render, after the visible screen.
+ * Mounts Today at once, and any other screen once there is a working set. A covered screen
+ * receives each change in a background render, after the visible screen.
  */
-function ScreenDataProvider({ children }: Props): ReactNode {
+function ScreenDataProvider({ children, route }: Props): ReactNode {
   const isFocused = useIsFocused();
   const workingSet = use(WorkingSetContext);
   const deferredWorkingSet = useDeferredValue(workingSet);
   const screenWorkingSet = isFocused ? workingSet : deferredWorkingSet;
-  return (
-    screenWorkingSet && <WorkingSetContext value={screenWorkingSet}>{children}</WorkingSetContext>
-  );
+  if (!screenWorkingSet && route.name !== 'Today') {
+    return null;
+  }
+  return <WorkingSetContext value={screenWorkingSet}>{children}</WorkingSetContext>;
 }
 
-export function renderScreenLayout({ children }: Props): ReactElement {
-  return <ScreenDataProvider>{children}</ScreenDataProvider>;
+export function renderScreenLayout({ children, route }: Props): ReactElement {
+  return <ScreenDataProvider route={route}>{children}</ScreenDataProvider>;
 }

@@ -34,7 +34,7 @@ export function SessionGate(): ReactNode {
   const { userSession } = useSessionController();
   const caseLink = useCaseLink();
   const isUnlocked = status === 'unlocked';
-  // After a cold start, the empty navigator mounts in the background while the unlock prompt is open.
+  // After a cold start, the navigator mounts in the background while the unlock prompt is open.
   const isNavigatorPreloaded = useDeferredValue(status) === 'locked' && status === 'locked';
 
   return (

@@ -18,7 +18,7 @@ import { StackNavigator } from './StackNavigator';
 
 type Props = {
   caseLink: CaseLink;
-  /** Undefined until the first unlock after a cold start. The navigator then has empty screens. */
+  /** Undefined until the first unlock after a cold start. Only Today's frame is mounted then. */
   userSession: undefined | UserSession;
 };
 

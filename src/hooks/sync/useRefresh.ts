@@ -1,15 +1,18 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 
-import { useUserSession } from '../session/useSession';
+import { UserSessionContext } from '../session/useSession';
 
 /** Props for pull to refresh: sends the outbox, then refetches what is on screen. */
 export function useRefresh(): { onRefresh: () => void; refreshing: boolean } {
-  const { syncNow } = useUserSession();
+  // Undefined on Today before the first unlock.
+  const userSession = use(UserSessionContext);
   const [refreshing, setRefreshing] = useState(false);
 
   function startRefresh(): void {
-    setRefreshing(true);
-    void syncNow().finally(() => setRefreshing(false));
+    if (userSession) {
+      setRefreshing(true);
+      void userSession.syncNow().finally(() => setRefreshing(false));
+    }
   }
 
   return { onRefresh: startRefresh, refreshing };

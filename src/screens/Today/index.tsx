@@ -1,26 +1,21 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Touchable } from '@/components/atoms';
-import { CardList, Notice, TabHeader } from '@/components/molecules';
+import { TabHeader } from '@/components/molecules';
 import { ActionSheet } from '@/components/organisms';
 import { ScrollScreen } from '@/components/templates';
-import { selectAppointmentsOnDate } from '@/domain/appointments';
 import { toLocalDate } from '@/domain/calendar';
+import { selectOpenAppointments } from '@/domain/openDocumentation';
 import { useNow } from '@/hooks/device/useNow';
-import { useOpenDocumentation } from '@/hooks/entries/useOpenDocumentation';
-import { useIsConnected } from '@/hooks/sync/useIsConnected';
 import { useRefresh } from '@/hooks/sync/useRefresh';
-import { useWorkingSet } from '@/hooks/sync/useWorkingSet';
+import { WorkingSetContext } from '@/hooks/sync/useWorkingSet';
 import { formatDate, formatRelativeDate } from '@/i18n/format';
 import { useStackNavigation } from '@/navigation/useStackNavigation';
 
-import { AppointmentItem } from './AppointmentItem';
-import { EmptyDay } from './EmptyDay';
-import { OpenDocumentationCard } from './OpenDocumentationCard';
+import { Agenda } from './Agenda';
 import { StatusCard } from './StatusCard';
 import { WeekStrip } from './WeekStrip';
 
@@ -34,19 +29,17 @@ function useSelectedDate(today: string): [string, (date: string) => void] {
   return [selection.selectedOn === today ? selection.date : today, selectDate];
 }
 
+/** After a cold start, the header and the week mount without a working set, behind the unlock prompt. */
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { appointments, cases, casesById, entries, user } = useWorkingSet();
-  const isConnected = useIsConnected();
+  const workingSet = use(WorkingSetContext);
   const refresh = useRefresh();
   const now = useNow();
   const today = toLocalDate(now);
-  const { openAppointments, standaloneDrafts } = useOpenDocumentation(now);
   const [selectedDate, selectDate] = useSelectedDate(today);
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
-  const dayAppointments = selectAppointmentsOnDate(appointments, selectedDate);
-  const hasActiveCase = cases.some(({ status }) => status === 'active');
+  const hasActiveCase = workingSet?.cases.some(({ status }) => status === 'active') ?? false;
 
   function planVisit(): void {
     navigation.navigate('AppointmentEditor', { date: selectedDate });
@@ -70,47 +63,28 @@ export function TodayScreen(): ReactNode {
               aria-label={t('auth.profile')}
               onPress={() => navigation.navigate('Profile')}
             >
-              <Avatar name={user.displayName} />
+              <Avatar name={workingSet?.user.displayName ?? ''} />
             </Touchable>
           }
         />
       }
       refresh={refresh}
     >
-      <StatusCard />
+      {workingSet && <StatusCard />}
       <WeekStrip
-        appointments={appointments}
+        appointments={workingSet?.appointments ?? []}
         onSelectDate={selectDate}
-        openAppointments={openAppointments}
+        openAppointments={workingSet ? selectOpenAppointments(workingSet, now) : []}
         selectedDate={selectedDate}
         today={today}
       />
-      {!isConnected && <Notice icon={CloudOff} message={t('sync.offlineNotice')} />}
-      <OpenDocumentationCard
-        openAppointments={openAppointments}
-        standaloneDrafts={standaloneDrafts}
-        today={today}
-      />
-      {dayAppointments.length === 0 ? (
-        <EmptyDay
+      {workingSet && (
+        <Agenda
           date={selectedDate}
           hasActiveCase={hasActiveCase}
-          hasOpenWork={openAppointments.length + standaloneDrafts.length > 0}
           now={now}
           onPlanVisit={planVisit}
         />
-      ) : (
-        <CardList>
-          {dayAppointments.map((appointment) => (
-            <AppointmentItem
-              appointment={appointment}
-              entries={entries}
-              key={appointment.id}
-              now={now}
-              title={casesById.get(appointment.caseId)?.name ?? t('entries.unavailableCase')}
-            />
-          ))}
-        </CardList>
       )}
       {isAddMenuOpen && (
         <ActionSheet

@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { setOrganisationTimezone } from '@/domain/calendar';
 import { pressButton, submitEntry, typeEntryText } from '@test/actions';
 import { buildAppointment, MANAGER } from '@test/factories';
 import { renderApp, runAndSettle } from '@test/renderApp';
@@ -83,7 +84,7 @@ it('shows the unsent count before the first unlock', async () => {
 });
 
 describe('after a cold start', () => {
-  it('mounts no screen before the first unlock', async () => {
+  it('mounts no case data before the first unlock', async () => {
     const { phone, restartApp } = await renderApp({ appointments: [buildAppointment()] });
     phone.unlockResult = 'cancelled';
 
@@ -96,6 +97,24 @@ describe('after a cold start', () => {
     await renderLockedApp();
 
     expect(screen.getByText('Cases', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('hides the preloaded week until the unlock', async () => {
+    await renderLockedApp();
+
+    expect(screen.getByText('Week 2', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it("switches to the organisation's date at the unlock", async () => {
+    const { phone, restartApp, user } = await renderLockedApp();
+    // It is already Friday in this zone.
+    setOrganisationTimezone('Pacific/Auckland');
+    await restartApp();
+
+    phone.unlockResult = 'success';
+    await pressButton(user, 'Unlock');
+
+    expect(screen.getByRole('radio', { name: 'Thursday, 14 January' })).toBeChecked();
   });
 
   it('adds the tabs of a manager at the unlock', async () => {
