@@ -41,5 +41,7 @@ export async function updateSnapshot(
   queryClient.setQueryData<TaggedSnapshot>(
     queryKey,
     (snapshot) => snapshot && { ...applyChange(snapshot), etag: undefined },
+    // The rest of the snapshot, including its range of appointments, is as old as before.
+    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
   );
 }

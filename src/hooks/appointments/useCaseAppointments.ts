@@ -7,7 +7,7 @@ import { fetchCaseAppointments } from '@/data/services/appointments';
 
 import { useUserSession } from '../session/useSession';
 
-/** Every worker's appointments on the case for a manager, and the own ones for a care worker. */
+/** A manager receives every appointment of the case, a care worker only their own. */
 export function useCaseAppointments(caseId: string): UseQueryResult<Schemas['AppointmentList']> {
   const { api } = useUserSession();
   return useQuery({

@@ -114,3 +114,12 @@ it('stores a response that hit a full disk together with the next change', async
 
   expect(readStoredSnapshot().entries).toEqual([{ id: 'other' }, SAVED_ENTRY]);
 });
+
+it('keeps the time of the last fetch when an entry is acknowledged', async () => {
+  const fetchedAtMs = Date.now();
+  jest.advanceTimersByTime(60_000);
+
+  await appendEntries([SAVED_ENTRY]);
+
+  expect(restoreClient().getQueryState(queryKey).dataUpdatedAt).toBe(fetchedAtMs);
+});
