@@ -44,13 +44,20 @@ async def save_entry(
 async def delete_entry(
     entry_id: UUID, version: Version, session: DatabaseSession, caller: CurrentCaller
 ) -> EntryResponse | JSONResponse:
-    case_id = await queries.get_entry_case_id(session, caller, entry_id)
-    return await run_versioned_edit(
-        session,
-        caller,
-        case_id,
-        lambda case: service.delete_entry(session, case, entry_id, version),
-    )
+    try:
+        case_id = await queries.get_entry_case_id(session, caller, entry_id)
+        return await run_versioned_edit(
+            session,
+            caller,
+            case_id,
+            lambda case: service.delete_entry(session, case, entry_id, version),
+        )
+    except (NoAccessError, RuleViolationError):
+        # As in save_entry, the request may have been applied before caller lost access.
+        await session.rollback()
+        if tombstone := await service.acknowledge_deletion(session, caller, entry_id, version):
+            return tombstone
+        raise
 
 
 @router.get("/entries/{entry_id}/history")

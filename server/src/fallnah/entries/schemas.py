@@ -1,11 +1,12 @@
 import datetime as dt
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from fallnah.pagination import Page
 from fallnah.schemas import (
+    MIN_INSTANT,
     ApiModel,
     ErrorResponse,
     InstantInSeconds,
@@ -58,6 +59,20 @@ class EntryResponse(EntryRevisionResponse):
     id: UUID
     worker_id: UUID
     lock_reason: Literal["signed", "invoiced"] | None
+
+
+# The fields of a deleted EntryResponse that reveals nothing about its case.
+TOMBSTONE_VALUES: dict[str, Any] = {
+    **dict.fromkeys(["appointment_id", "goal_id", "place", "lat", "lng", "lock_reason"]),
+    "case_id": UUID(int=0),
+    "worker_id": UUID(int=0),
+    "date": MIN_INSTANT.date(),
+    "start_time": dt.time.min,
+    "duration_minutes": 0,
+    "text": "",
+    "confidential": False,
+    "deleted": True,
+}
 
 
 class EntryPage(Page[EntryResponse]):

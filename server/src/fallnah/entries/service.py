@@ -14,7 +14,12 @@ from fallnah.database import execute_core
 from fallnah.dates import get_current_date, get_current_instant
 from fallnah.entries.creation import authorize_and_insert
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS
-from fallnah.entries.schemas import EntryRequest, EntryResponse, EntryRevisionResponse
+from fallnah.entries.schemas import (
+    TOMBSTONE_VALUES,
+    EntryRequest,
+    EntryResponse,
+    EntryRevisionResponse,
+)
 from fallnah.errors import NoAccessError, RuleViolationError, VersionConflictError
 from fallnah.models.accounts import User
 from fallnah.models.attachments import Attachment
@@ -28,6 +33,7 @@ UPDATE_ENTRY = (
     update(Entry).where(Entry.id == bindparam("entry_id")).returning(*ENTRY_RESPONSE_COLUMNS)
 )
 INSERT_REVISION = insert(EntryRevision)
+DELETION_VALUES = {"deleted": True}
 
 
 async def save_entry(
@@ -74,8 +80,7 @@ async def acknowledge_replay(
 
     caller may have lost access since, so the result repeats request and shows no later change.
     """
-    result = await session.execute(select(*ENTRY_RESPONSE_COLUMNS).where(Entry.id == entry_id))
-    entry = next(iter(validate_rows(EntryResponse, result)), None)
+    entry = await load_unauthorized_entry(session, entry_id)
     if entry is None:
         return None
     values = extract_values(request)
@@ -87,6 +92,34 @@ async def acknowledge_replay(
     )
 
 
+async def acknowledge_deletion(
+    session: AsyncSession, caller: Caller, entry_id: UUID, base_version: int
+) -> EntryResponse | None:
+    """Return a tombstone if caller already deleted base_version of the entry, or None.
+
+    caller may have lost access since, so every field of the case file has a constant value.
+    """
+    entry = await load_unauthorized_entry(session, entry_id)
+    if entry is None:
+        return None
+    revision = await find_replayed_revision(session, caller, entry, base_version, DELETION_VALUES)
+    if revision is None:
+        return None
+    return EntryResponse(
+        **TOMBSTONE_VALUES,
+        id=entry_id,
+        version=revision.version,
+        updated_at=revision.updated_at,
+        updated_by_id=caller.id,
+    )
+
+
+async def load_unauthorized_entry(session: AsyncSession, entry_id: UUID) -> EntryResponse | None:
+    """Load the entry without an access check, to compare it with a request. Never return it."""
+    result = await session.execute(select(*ENTRY_RESPONSE_COLUMNS).where(Entry.id == entry_id))
+    return next(iter(validate_rows(EntryResponse, result)), None)
+
+
 async def delete_entry(
     session: AsyncSession, case: AuthorizedCase, entry_id: UUID, base_version: int
 ) -> EntryResponse:
@@ -95,13 +128,12 @@ async def delete_entry(
         raise NoAccessError(f"no access to entryId {entry_id}")
     if entry.case_id != case.id:
         await authorize_case(session, case.caller, entry.case_id, "edit")
-    values = {"deleted": True}
     if entry.deleted or await find_replayed_revision(
-        session, case.caller, entry, base_version, values
+        session, case.caller, entry, base_version, DELETION_VALUES
     ):
         return entry
     require_current_unlocked_version(entry, base_version)
-    return await write_next_version(session, case.caller, entry, values)
+    return await write_next_version(session, case.caller, entry, DELETION_VALUES)
 
 
 def require_past_date(caller: Caller, date: dt.date) -> None:
