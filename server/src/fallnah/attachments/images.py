@@ -47,8 +47,8 @@ def decode_image(content: bytes, max_pixel_count: int) -> Image.Image:
     """Return the upright sRGB pixels on a white background, without metadata."""
     with open_image(content, max_pixel_count) as image:
         copy = copy_pixels(image)
-        if icc_profile := image.info.get("icc_profile"):
-            convert_to_srgb(copy, icc_profile)
+        if not is_srgb(image.info.get("icc_profile")):
+            convert_to_srgb(copy, image.info["icc_profile"])
         # exif_transpose serialises every tag of its image and raises on a mistyped one.
         copy.getexif()[ORIENTATION_TAG] = get_orientation(image)
         # Frees the original's pixels before the rotation allocates another buffer.
@@ -131,4 +131,4 @@ def encode_thumbnail(image: Image.Image) -> bytes:
     size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
     # A JPEG that has not been decoded yet is then decoded at a reduced scale.
     image.draft(None, size)
-    return encode_jpeg(image.resize(size, reducing_gap=2))
+    return encode_jpeg(image.resize(size, reducing_gap=1))
