@@ -1,6 +1,8 @@
-from collections.abc import Collection
+import asyncio
+from collections.abc import Callable, Collection
 from uuid import UUID
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import ARRAY, ColumnElement, Insert, Uuid, bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -35,3 +37,19 @@ async def log_access(
     """Write one row per case id, in one statement of the request's transaction."""
     parameters = build_log_parameters(caller, action) | {"case_ids": list(case_ids)}
     await execute_core(session, LOG_STATEMENT, parameters)
+
+
+async def log_access_and_encode(
+    session: AsyncSession,
+    caller: Caller,
+    case_ids: Collection[UUID],
+    action: AccessAction,
+    encode_body: Callable[[], bytes],
+) -> bytes:
+    """Run encode_body in the thread pool while PostgreSQL inserts the rows of `log_access`."""
+    encoding_task = asyncio.create_task(run_in_threadpool(encode_body))
+    try:
+        await log_access(session, caller, case_ids, action)
+    finally:
+        body = await encoding_task
+    return body

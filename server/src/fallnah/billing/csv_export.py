@@ -6,12 +6,15 @@ Each row is a position. Only the first row of an invoice has its totals, so colu
 import csv
 import io
 import re
+from collections.abc import Mapping, Sequence
+from functools import partial
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
-from fallnah.access.log import log_access
-from fallnah.billing.lines import load_billable_lines
+from fallnah.access.log import log_access_and_encode
+from fallnah.billing.lines import BillingLine, load_billable_lines
 from fallnah.billing.numbering import lock_billing
 from fallnah.billing.pdf import DOCUMENT_NAMES
 from fallnah.billing.queries import load_invoices, load_positions
@@ -43,8 +46,16 @@ async def export_month(session: AsyncSession, caller: Caller, month: str) -> byt
     )
     positions_by_invoice = await load_positions(session, [invoice.id for invoice in invoices])
     lines = await load_billable_lines(session, caller, month)
-    await log_access(session, caller, {item.case_id for item in [*invoices, *lines]}, "export")
+    case_ids = {item.case_id for item in [*invoices, *lines]}
+    encode_body = partial(encode_csv, invoices, positions_by_invoice, lines)
+    return await log_access_and_encode(session, caller, case_ids, "export", encode_body)
 
+
+def encode_csv(
+    invoices: Sequence[InvoiceResponse],
+    positions_by_invoice: Mapping[UUID, list[PositionResponse]],
+    lines: Sequence[BillingLine],
+) -> bytes:
     output = io.StringIO()
     writer = csv.writer(output, delimiter=";")
     writer.writerow([*DOCUMENT_COLUMNS, *CASE_COLUMNS, *POSITION_COLUMNS, *TOTAL_COLUMNS])

@@ -1,12 +1,12 @@
 import hashlib
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
 import brotli
 from fastapi import APIRouter, Header, Response
-from fastapi.concurrency import run_in_threadpool
 
-from fallnah.access.log import log_access
+from fallnah.access.log import log_access, log_access_and_encode
 from fallnah.auth.dependencies import CurrentCaller
 from fallnah.database import DatabaseSession
 from fallnah.sync import service
@@ -36,10 +36,13 @@ async def get_snapshot(
     headers = {"ETag": f'W/"{hashlib.sha256(body).hexdigest()}"'}
     if if_none_match == headers["ETag"]:
         return Response(status_code=304, headers=headers)
+    case_ids = service.collect_case_ids(snapshot)
     if "br" in map(str.strip, accept_encoding.split(",")):
-        body = await run_in_threadpool(brotli.compress, body, quality=BROTLI_QUALITY)
+        compress_body = partial(brotli.compress, body, quality=BROTLI_QUALITY)
+        body = await log_access_and_encode(session, caller, case_ids, "sync", compress_body)
         headers |= {"Content-Encoding": "br", "Vary": "Accept-Encoding"}
-    await log_access(session, caller, service.collect_case_ids(snapshot), "sync")
+    else:
+        await log_access(session, caller, case_ids, "sync")
     return Response(body, headers=headers, media_type="application/json")
 
 
