@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
@@ -22,7 +22,6 @@ from fallnah.billing.schemas import (
     BillingMonthResponse,
     PositionResponse,
 )
-from fallnah.database import build_id_filter
 from fallnah.dates import get_month_bounds, get_start_of_day
 from fallnah.entries.queries import ENTRY_RESPONSE_COLUMNS, build_month_filter
 from fallnah.models.accounts import User
@@ -43,6 +42,31 @@ ENTRY_HASH = func.uuid_hash_extended(
 )
 # Identifies a set of entries with their durations and rates, independent of their order.
 FINGERPRINT = func.sum(ENTRY_HASH)
+
+LINE_CASES_QUERY = (
+    select(
+        Case.id.label("case_id"),
+        Case.name.label("case_name"),
+        Case.status.label("case_status"),
+        Case.client_ref,
+        Case.help_type,
+        Case.welfare_office_id,
+        WelfareOffice.name.label("welfare_office"),
+        WelfareOffice.address.label("office_address"),
+        Organisation.address,
+        Organisation.tax_number,
+        Organisation.iban,
+        BillingReview.fingerprint.label("reviewed_fingerprint"),
+    )
+    .join_from(Case, WelfareOffice)
+    .join(Organisation, Organisation.id == Case.org_id)
+    .outerjoin(
+        BillingReview,
+        and_(BillingReview.case_id == Case.id, BillingReview.month == bindparam("month")),
+    )
+    .where(Case.id == any_(bindparam("case_ids", type_=ARRAY(Uuid))))
+    .order_by(Case.name, Case.id)
+)
 
 
 class BillingLine(BillingLineResponse):
@@ -107,32 +131,11 @@ async def build_lines(
     hours_by_case: Mapping[UUID, UnbilledHours],
     undocumented_counts: Mapping[UUID, int],
 ) -> list[BillingLine]:
-    rows = await session.execute(
-        select(
-            Case.id.label("case_id"),
-            Case.name.label("case_name"),
-            Case.status.label("case_status"),
-            Case.client_ref,
-            Case.help_type,
-            Case.welfare_office_id,
-            WelfareOffice.name.label("welfare_office"),
-            WelfareOffice.address.label("office_address"),
-            Organisation.address,
-            Organisation.tax_number,
-            Organisation.iban,
-            BillingReview.fingerprint.label("reviewed_fingerprint"),
-        )
-        .join_from(Case, WelfareOffice)
-        .join(Organisation, Organisation.id == Case.org_id)
-        .outerjoin(
-            BillingReview, and_(BillingReview.case_id == Case.id, BillingReview.month == month)
-        )
-        .where(build_id_filter(Case.id, hours_by_case.keys() | undocumented_counts.keys()))
-        .order_by(Case.name, Case.id)
-    )
+    case_ids = [*hours_by_case.keys() | undocumented_counts.keys()]
+    rows = await session.execute(LINE_CASES_QUERY, {"month": month, "case_ids": case_ids})
     lines = []
     for row in convert_to_dicts(rows):
-        hours = hours_by_case.get(row["case_id"], UnbilledHours())
+        hours = hours_by_case.get(row["case_id"]) or UnbilledHours()
         line = BillingLine(
             **row,
             **vars(hours),
@@ -156,6 +159,11 @@ async def load_unbilled_hours(
     case_filter: ColumnElement[bool],
     is_unbilled: ColumnElement[bool],
 ) -> dict[UUID, UnbilledHours]:
+    first_day, last_day = get_month_bounds(month)
+    # IS_IN_PERIOD implies this. It keeps each entry from being compared with every past period.
+    overlaps_month = and_(
+        ApprovalPeriod.start_date <= last_day, ApprovalPeriod.end_date >= first_day
+    )
     used_minutes = func.sum(Entry.duration_minutes)
     unbilled_minutes = used_minutes.filter(is_unbilled)
     unsigned_minutes = used_minutes.filter(is_unbilled, Entry.service_record_id.is_(None))
@@ -172,31 +180,30 @@ async def load_unbilled_hours(
             FINGERPRINT.filter(is_unbilled).label("hash_sum"),
         )
         .join_from(Entry, Case)
-        .outerjoin(ApprovalPeriod, IS_IN_PERIOD)
+        .outerjoin(ApprovalPeriod, and_(IS_IN_PERIOD, overlaps_month))
         .where(case_filter, build_month_filter(month))
         .group_by(Entry.case_id, ApprovalPeriod.id)
         .having(unbilled_minutes > 0)
         .order_by(ApprovalPeriod.start_date)
     )
-    first_day, last_day = get_month_bounds(month)
     hours_by_case: dict[UUID, UnbilledHours] = defaultdict(UnbilledHours)
-    for row in rows:
-        hours = hours_by_case[row.case_id]
-        if row.start_date is None:
-            hours.outside_period_minutes = row.unbilled_minutes
+    for row in convert_to_dicts(rows):
+        hours, minutes = hours_by_case[row["case_id"]], row["unbilled_minutes"]
+        if row["start_date"] is None:
+            hours.outside_period_minutes = minutes
             continue
         position = PositionResponse(
-            start_date=max(row.start_date, first_day),
-            end_date=min(row.end_date, last_day),
-            minutes=row.unbilled_minutes,
-            rate_cents=row.rate_cents,
-            amount_cents=rules.calculate_amount_cents(row.rate_cents, row.unbilled_minutes),
+            start_date=max(row["start_date"], first_day),
+            end_date=min(row["end_date"], last_day),
+            minutes=minutes,
+            rate_cents=row["rate_cents"],
+            amount_cents=rules.calculate_amount_cents(row["rate_cents"], minutes),
         )
         hours.positions.append(position)
-        hours.hash_sum += int(row.hash_sum)
-        hours.unsigned_minutes += row.unsigned_minutes
+        hours.hash_sum += int(row["hash_sum"])
+        hours.unsigned_minutes += row["unsigned_minutes"]
         hours.over_grant_minutes += rules.calculate_over_grant_minutes(
-            row.granted_minutes_per_month, row.used_minutes, row.unbilled_minutes
+            row["granted_minutes_per_month"], row["used_minutes"], minutes
         )
     return hours_by_case
 

@@ -2,12 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.billing.rules import format_invoice_number
 from fallnah.models.billing import InvoiceCounter
+
+LOCK_QUERY = select(
+    func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_name", type_=Text), 0))
+)
 
 
 async def lock_billing(session: AsyncSession, org_id: UUID) -> None:
@@ -15,8 +19,7 @@ async def lock_billing(session: AsyncSession, org_id: UUID) -> None:
 
     Take it before any row lock and before reading the issue date, so that dates follow numbers.
     """
-    lock_key = func.hashtextextended(f"billing/{org_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await session.execute(LOCK_QUERY, {"lock_name": f"billing/{org_id}"})
 
 
 async def allocate_numbers(
