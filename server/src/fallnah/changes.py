@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.models.cases import Case, CaseAssignment
@@ -35,6 +35,7 @@ CASE_CHANGE = func.json_build_object(
 # Selecting this column publishes the topic `cases/<id>` to the members of each selected case.
 # MAX_ASSIGNED_WORKERS keeps them within one notification.
 CASE_NOTIFICATION = func.pg_notify(CHANGE_CHANNEL, cast(CASE_CHANGE, Text))
+NOTIFY_QUERY = select(func.pg_notify(CHANGE_CHANNEL, bindparam("payload", type_=Text)))
 
 
 async def publish_change(
@@ -47,7 +48,7 @@ async def publish_change(
     batches = [None] if user_ids is None else split_recipients(list(user_ids))
     for recipients in batches:
         change = Change(org_id=org_id, topic=topic, user_ids=recipients)
-        await session.execute(select(func.pg_notify(CHANGE_CHANNEL, change.model_dump_json())))
+        await session.execute(NOTIFY_QUERY, {"payload": change.model_dump_json()})
 
 
 def split_recipients(user_ids: list[UUID]) -> list[list[UUID]]:

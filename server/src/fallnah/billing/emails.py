@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase
 from fallnah.billing.email_message import build_message
-from fallnah.billing.queries import get_welfare_office_email, is_sendable, lock_invoice
+from fallnah.billing.queries import is_sendable, lock_invoice
 from fallnah.changes import publish_change
 from fallnah.config import MailSettings
 from fallnah.database import begin_standalone_transaction
@@ -21,6 +21,7 @@ from fallnah.dates import get_current_instant
 from fallnah.errors import RuleViolationError
 from fallnah.mail import SEND_TIMEOUT_SECONDS, send_message
 from fallnah.models.billing import EmailFailure, Invoice, InvoiceEmail
+from fallnah.models.organisations import WelfareOffice
 
 MAX_ATTEMPT_COUNT = 6
 FIRST_RETRY_DELAY = dt.timedelta(minutes=1)
@@ -37,7 +38,9 @@ async def queue_email(
     if not is_sendable(invoice):
         message = f"invoiceId {invoice_id} has status {invoice.status}"
         raise RuleViolationError("invoice_not_sendable", message)
-    recipient = await get_welfare_office_email(session, invoice)
+    recipient = await session.scalar(
+        select(WelfareOffice.email).where(WelfareOffice.id == invoice.welfare_office_id)
+    )
     if not recipient:
         message = f"welfareOfficeId {invoice.welfare_office_id} has no email"
         raise RuleViolationError("welfare_office_email_missing", message)

@@ -1,32 +1,41 @@
 """Reads invoices."""
 
 from collections import defaultdict
-from collections.abc import Collection
-from typing import Annotated
+from collections.abc import Collection, Mapping
+from typing import Annotated, Any
 from uuid import UUID
 
 import sqlalchemy
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Text, and_, cast, func, or_, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.authorization import AuthorizedCase, authorize_case
-from fallnah.access.caller import Caller
+from fallnah.access.caller import Caller, CallerPlaceholder
 from fallnah.access.log import log_access
 from fallnah.billing.lines import FINGERPRINT, IS_IN_PERIOD, IS_UNBILLED
-from fallnah.billing.rules import find_missing_details
+from fallnah.billing.rules import MissingDetail, find_missing_details
 from fallnah.billing.schemas import (
-    InvoiceDetailResponse,
     InvoicePage,
     InvoiceResponse,
     PositionResponse,
 )
-from fallnah.config import MailSettings
-from fallnah.database import build_id_filter
 from fallnah.dates import get_current_date
 from fallnah.errors import NoAccessError
 from fallnah.models.access_log import AccessAction
-from fallnah.models.billing import BillingReview, Invoice, InvoiceEmail, InvoicePosition, Payment
+from fallnah.models.billing import BillingReview, Invoice, InvoiceEmail, InvoicePosition
 from fallnah.models.cases import ApprovalPeriod
 from fallnah.models.entries import Entry
 from fallnah.models.organisations import Organisation, WelfareOffice
@@ -66,14 +75,45 @@ STALE_DRAFT_IDS = (
     .correlate(None)
 )
 
+IN_ORGANISATION = Invoice.org_id == CallerPlaceholder.org_id
+HAS_REQUESTED_ID = Invoice.id == bindparam("invoice_id")
+# Requires the parameters of `build_invoice_parameters`.
+INVOICES_QUERY = (
+    select(
+        *RESPONSE_COLUMNS,
+        KIND.label("kind"),
+        OPEN_CENTS.label("open_cents"),
+        and_(IS_OPEN, Invoice.due_date < bindparam("today")).label("overdue"),
+        InvoiceEmail.status.label("email_status"),
+        Organisation.address,
+        Organisation.tax_number,
+        Organisation.iban,
+        WelfareOffice.address.label("office_address"),
+    )
+    .join_from(Invoice, Organisation)
+    .join(WelfareOffice, WelfareOffice.id == Invoice.welfare_office_id)
+    .outerjoin(InvoiceEmail, InvoiceEmail.invoice_id == Invoice.id)
+    .where(IN_ORGANISATION, Invoice.id.not_in(STALE_DRAFT_IDS.where(IN_ORGANISATION)))
+    .order_by(*(column.desc() for column in SORT_COLUMNS))
+)
+CASE_ID_QUERY = select(Invoice.case_id).where(HAS_REQUESTED_ID, IN_ORGANISATION)
+LOCK_QUERY = (
+    select(Invoice)
+    .where(HAS_REQUESTED_ID, Invoice.case_id == bindparam("case_id"))
+    .with_for_update(key_share=True)
+)
+POSITIONS_QUERY = (
+    select(InvoicePosition.__table__)
+    .where(InvoicePosition.invoice_id == any_(bindparam("invoice_ids", type_=ARRAY(Uuid))))
+    .order_by(InvoicePosition.start_date)
+)
+
 
 async def authorize_invoice(
     session: AsyncSession, caller: Caller, invoice_id: UUID, action: AccessAction
 ) -> AuthorizedCase:
     """Authorise the invoice's case. Invoices stay editable after their case is archived."""
-    case_id = await session.scalar(
-        select(Invoice.case_id).where(Invoice.id == invoice_id, Invoice.org_id == caller.org_id)
-    )
+    case_id = await session.scalar(CASE_ID_QUERY, caller.parameters | {"invoice_id": invoice_id})
     if case_id is None:
         raise NoAccessError(f"no access to invoiceId {invoice_id}")
     return await authorize_case(session, caller, case_id, action, allow_archived_edit=True)
@@ -81,11 +121,7 @@ async def authorize_invoice(
 
 async def lock_invoice(session: AsyncSession, case: AuthorizedCase, invoice_id: UUID) -> Invoice:
     """Take the row lock that serialises the payments, the cancellation and the email."""
-    invoice = await session.scalar(
-        select(Invoice)
-        .where(Invoice.id == invoice_id, Invoice.case_id == case.id)
-        .with_for_update(key_share=True)
-    )
+    invoice = await session.scalar(LOCK_QUERY, {"invoice_id": invoice_id, "case_id": case.id})
     if invoice is None:
         raise NoAccessError(f"no access to invoiceId {invoice_id}")
     return invoice
@@ -102,51 +138,31 @@ async def load_invoices(
     limit: int | None = None,
 ) -> list[InvoiceResponse]:
     """Return the matching invoices of caller's organisation, newest first. Writes no access log."""
-    in_organisation = Invoice.org_id == caller.org_id
-    rows = await session.execute(
-        select(
-            *RESPONSE_COLUMNS,
-            KIND.label("kind"),
-            OPEN_CENTS.label("open_cents"),
-            and_(IS_OPEN, Invoice.due_date < get_current_date(caller.timezone)).label("overdue"),
-            InvoiceEmail.status.label("email_status"),
-            Organisation.address,
-            Organisation.tax_number,
-            Organisation.iban,
-            WelfareOffice.address.label("office_address"),
-        )
-        .join_from(Invoice, Organisation)
-        .join(WelfareOffice, WelfareOffice.id == Invoice.welfare_office_id)
-        .outerjoin(InvoiceEmail, InvoiceEmail.invoice_id == Invoice.id)
-        .where(
-            in_organisation, Invoice.id.not_in(STALE_DRAFT_IDS.where(in_organisation)), *conditions
-        )
-        .order_by(*(column.desc() for column in SORT_COLUMNS))
-        .limit(limit)
-    )
+    query = INVOICES_QUERY.where(*conditions).limit(limit)
+    rows = await session.execute(query, build_invoice_parameters(caller))
     return [
-        InvoiceResponse(
-            **row,
-            missing_details=(
-                find_missing_details(
-                    row["address"], row["tax_number"], row["iban"], row["office_address"]
-                )
-                if row["status"] == "draft"
-                else []
-            ),
-        )
+        InvoiceResponse(**row, missing_details=find_missing_draft_details(row))
         for row in convert_to_dicts(rows)
     ]
+
+
+def build_invoice_parameters(caller: Caller) -> dict[str, object]:
+    return caller.parameters | {"today": get_current_date(caller.timezone)}
+
+
+def find_missing_draft_details(row: Mapping[str, Any]) -> list[MissingDetail]:
+    """Return what a row of INVOICES_QUERY lacks to be issued."""
+    if row["status"] != "draft":
+        return []
+    return find_missing_details(
+        row["address"], row["tax_number"], row["iban"], row["office_address"]
+    )
 
 
 async def load_positions(
     session: AsyncSession, invoice_ids: Collection[UUID]
 ) -> dict[UUID, list[PositionResponse]]:
-    rows = await session.execute(
-        select(InvoicePosition.__table__)
-        .where(build_id_filter(InvoicePosition.invoice_id, invoice_ids))
-        .order_by(InvoicePosition.start_date)
-    )
+    rows = await session.execute(POSITIONS_QUERY, {"invoice_ids": list(invoice_ids)})
     positions_by_invoice = defaultdict(list)
     for row in convert_to_dicts(rows):
         positions_by_invoice[row["invoice_id"]].append(PositionResponse(**row))
@@ -175,42 +191,4 @@ async def list_invoices(
     await log_access(session, caller, {invoice.case_id for invoice in items}, "view")
     return InvoicePage(
         items=items, next_cursor=next_cursor, open_cents=open_cents, open_count=open_count
-    )
-
-
-async def get_welfare_office_email(session: AsyncSession, invoice: Invoice) -> str | None:
-    return await session.scalar(
-        select(WelfareOffice.email).where(WelfareOffice.id == invoice.welfare_office_id)
-    )
-
-
-async def get_invoice_detail(
-    session: AsyncSession, case: AuthorizedCase, invoice_id: UUID, settings: MailSettings
-) -> InvoiceDetailResponse:
-    # The lock keeps the status consistent with the payments across the following queries.
-    invoice = await lock_invoice(session, case, invoice_id)
-    summaries = await load_invoices(session, case.caller, Invoice.id == invoice_id)
-    if not summaries:
-        raise NoAccessError(f"invoiceId {invoice_id} is a draft whose line has changed")
-    positions_by_invoice = await load_positions(session, [invoice_id])
-    payments = await session.scalars(
-        select(Payment)
-        .where(Payment.invoice_id == invoice_id)
-        .order_by(Payment.date, Payment.recorded_at)
-    )
-    related_invoices = await session.execute(
-        select(Invoice.id, Invoice.number).where(
-            or_(Invoice.cancels_invoice_id == invoice_id, Invoice.id == invoice.cancels_invoice_id)
-        )
-    )
-    email = await session.scalar(select(InvoiceEmail).where(InvoiceEmail.invoice_id == invoice_id))
-    return InvoiceDetailResponse(
-        **summaries[0].model_dump(),
-        positions=positions_by_invoice[invoice_id],
-        payments=payments.all(),
-        related_invoice=related_invoices.one_or_none(),
-        cancellation_reason=invoice.cancellation_reason,
-        can_send_email=settings.smtp_host is not None and is_sendable(invoice),
-        welfare_office_email=await get_welfare_office_email(session, invoice),
-        email=email,
     )

@@ -6,7 +6,8 @@ from fastapi import APIRouter, Query, Response
 from fallnah.access.authorization import authorize_case
 from fallnah.auth.dependencies import CurrentManager
 from fallnah.billing import csv_export, emails, issuing, lines, queries, service
-from fallnah.billing.queries import authorize_invoice, get_invoice_detail
+from fallnah.billing.invoice_detail import get_invoice_detail
+from fallnah.billing.queries import authorize_invoice
 from fallnah.billing.schemas import (
     BillingEntryList,
     BillingLineResponse,
