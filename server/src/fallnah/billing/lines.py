@@ -118,10 +118,13 @@ async def load_lines(
 async def load_billable_lines(
     session: AsyncSession, caller: Caller, month: str
 ) -> list[BillingLine]:
-    """Return the lines with positions, without counting their undocumented appointments."""
-    hours_by_case = await load_unbilled_hours(
-        session, month, build_case_filter(caller), IS_UNBILLED
-    )
+    """Return the lines with positions.
+
+    They ignore appointments and invoiced entries, so their undocumented_appointment_count and
+    over_grant_minutes are incomplete.
+    """
+    entry_filter = and_(build_case_filter(caller), IS_UNBILLED)
+    hours_by_case = await load_unbilled_hours(session, month, entry_filter, IS_UNBILLED)
     return [line for line in await build_lines(session, month, hours_by_case, {}) if line.positions]
 
 
@@ -156,7 +159,7 @@ async def build_lines(
 async def load_unbilled_hours(
     session: AsyncSession,
     month: str,
-    case_filter: ColumnElement[bool],
+    entry_filter: ColumnElement[bool],
     is_unbilled: ColumnElement[bool],
 ) -> dict[UUID, UnbilledHours]:
     first_day, last_day = get_month_bounds(month)
@@ -181,7 +184,7 @@ async def load_unbilled_hours(
         )
         .join_from(Entry, Case)
         .outerjoin(ApprovalPeriod, and_(IS_IN_PERIOD, overlaps_month))
-        .where(case_filter, build_month_filter(month))
+        .where(entry_filter, build_month_filter(month))
         .group_by(Entry.case_id, ApprovalPeriod.id)
         .having(unbilled_minutes > 0)
         .order_by(ApprovalPeriod.start_date)
