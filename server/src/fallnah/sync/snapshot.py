@@ -4,7 +4,7 @@ import datetime as dt
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, any_, bindparam, func, or_, select
+from sqlalchemy import Select, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller, CallerPlaceholder
@@ -57,12 +57,16 @@ def build_recent_entries_query(caller: CallerPlaceholder) -> Select[*tuple[Any, 
     member_case_ids = func.array(
         select(Case.id).where(build_membership_filter(caller)).correlate(None).scalar_subquery()
     )
+    is_delivered = Entry.case_id == any_(member_case_ids)
+    if caller.is_manager:
+        # Only a manager can open a case without being a member.
+        is_delivered |= Entry.worker_id == caller.id
     return (
         build_entries_query(caller)
         .where(
             IS_UNARCHIVED,
             build_case_filter(caller),
-            or_(Entry.case_id == any_(member_case_ids), Entry.worker_id == caller.id),
+            is_delivered,
             Entry.date >= bindparam("entries_from"),
         )
         # Runs of equal ids compress better than the default order by date.
