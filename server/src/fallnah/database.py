@@ -9,6 +9,7 @@ from weakref import WeakKeyDictionary
 
 from asyncpg import InterfaceError, PostgresError
 from fastapi import Depends, Request
+from pydantic_core import from_json
 from sqlalchemy import (
     ARRAY,
     URL,
@@ -50,6 +51,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_COUNT,
         },
+        json_deserializer=from_json,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_use_lifo=True,

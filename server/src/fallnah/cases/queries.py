@@ -51,7 +51,7 @@ def build_periods_query(*, include_rates: bool) -> Query:
 
 
 def build_used_minutes_column() -> Label[Any]:
-    month = func.to_char(cast(Entry.date, DateTime), "YYYY-MM").label("month")
+    month = func.date_trunc("month", cast(Entry.date, DateTime)).label("month")
     months = (
         select(month, func.sum(Entry.duration_minutes).label("minutes"))
         .where(
@@ -62,7 +62,9 @@ def build_used_minutes_column() -> Label[Any]:
         .subquery("months")
     )
     # jsonb sorts its keys, which keeps the snapshot's ETag stable.
-    minutes_by_month = select(func.jsonb_object_agg(months.c.month, months.c.minutes))
+    minutes_by_month = select(
+        func.jsonb_object_agg(func.to_char(months.c.month, "YYYY-MM"), months.c.minutes)
+    )
     return func.coalesce(
         minutes_by_month.scalar_subquery(), func.jsonb_build_object(), type_=JSON
     ).label("used_minutes_by_month")

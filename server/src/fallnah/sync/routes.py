@@ -5,6 +5,7 @@ from uuid import UUID
 
 import brotli
 from fastapi import APIRouter, Header, Response
+from pydantic_core import to_json
 
 from fallnah.access.log import log_access, log_access_and_encode
 from fallnah.auth.dependencies import CurrentCaller
@@ -32,7 +33,7 @@ async def get_snapshot(
     accept_encoding: Annotated[str, Header(include_in_schema=False)] = "",
 ) -> Response:
     snapshot = await build_snapshot(session, caller)
-    body = snapshot.model_dump_json(by_alias=True).encode()
+    body = to_json(snapshot, by_alias=True)
     headers = {"ETag": f'W/"{hashlib.sha256(body).hexdigest()}"'}
     if if_none_match == headers["ETag"]:
         return Response(status_code=304, headers=headers)
