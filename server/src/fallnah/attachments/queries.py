@@ -1,20 +1,23 @@
 """Reads attachments. One that belongs to an entry is at least as confidential as that entry."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from fallnah.access.authorization import AuthorizedCase
-from fallnah.access.caller import Caller
+from fallnah.access.caller import Caller, CallerPlaceholder
 from fallnah.access.policy import build_case_filter, build_confidential_reader_filter
 from fallnah.attachments.schemas import AttachmentPage, AttachmentResponse
 from fallnah.models.attachments import Attachment
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry, EntryRevision
 from fallnah.pagination import PAGE_SIZE, decode_cursor, split_page
+from fallnah.rows import validate_rows
 from fallnah.schemas import Instant
 
 ATTACHMENT_SORT_KEY = TypeAdapter(tuple[Instant, UUID])
@@ -39,6 +42,11 @@ IS_CONFIDENTIAL = or_(
     )
     .correlate_except(EntryRevision),
 )
+ATTACHMENTS_QUERY = (
+    select(Attachment.__table__, HAS_ENTRY.where(IS_CONFIDENTIAL).label("confidential"))
+    .join_from(Attachment, Case)
+    .order_by(Attachment.uploaded_at.desc(), Attachment.id.desc())
+)
 
 
 def build_attachment_filter(caller: Caller) -> ColumnElement[bool]:
@@ -60,14 +68,19 @@ async def load_attachments(
     session: AsyncSession, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> list[AttachmentResponse]:
     """Return attachments, newest first. conditions must restrict them to the caller."""
-    rows = await session.execute(
-        select(Attachment.__table__, HAS_ENTRY.where(IS_CONFIDENTIAL).label("confidential"))
-        .join_from(Attachment, Case)
-        .where(*conditions)
-        .order_by(Attachment.uploaded_at.desc(), Attachment.id.desc())
-        .limit(limit)
+    rows = await session.execute(ATTACHMENTS_QUERY.where(*conditions).limit(limit))
+    return validate_rows(AttachmentResponse, rows)
+
+
+@cache
+def build_upload_query(caller: CallerPlaceholder) -> Select[*tuple[Any, ...]]:
+    """Select the attachment that caller uploaded with the parameters id and upload_sha256."""
+    return ATTACHMENTS_QUERY.where(
+        build_case_filter(caller),
+        Attachment.id == bindparam("id"),
+        Attachment.uploaded_by_id == caller.id,
+        Attachment.upload_sha256 == bindparam("upload_sha256"),
     )
-    return [AttachmentResponse(**row) for row in rows.mappings()]
 
 
 async def find_attachment(

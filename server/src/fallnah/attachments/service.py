@@ -11,14 +11,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.access.authorization import AuthorizedCase, authorize_case
 from fallnah.access.caller import Caller
 from fallnah.access.policy import build_case_filter, build_entry_filter
-from fallnah.attachments.queries import load_attachments
+from fallnah.attachments.queries import build_upload_query, load_attachments
 from fallnah.attachments.schemas import AttachmentRequest, AttachmentResponse
 from fallnah.attachments.uploads import store_upload
+from fallnah.database import execute_core
 from fallnah.dates import get_current_instant
 from fallnah.errors import NoAccessError, RuleViolationError
 from fallnah.models.attachments import Attachment
 from fallnah.models.cases import Case
 from fallnah.models.entries import Entry
+from fallnah.rows import validate_rows
+
+INSERT_ATTACHMENT = insert(Attachment).on_conflict_do_nothing(index_elements=[Attachment.id])
 
 
 async def create_attachment(
@@ -33,24 +37,16 @@ async def create_attachment(
         upload = await run_in_threadpool(
             store_upload, media_directory, content, request.file.filename or ""
         )
-        await session.execute(
-            insert(Attachment)
-            .values(
-                **request.model_dump(exclude={"file"}),
-                **asdict(upload),
-                upload_sha256=upload_sha256,
-                uploaded_by_id=case.caller.id,
-                uploaded_at=get_current_instant(),
-            )
-            .on_conflict_do_nothing(index_elements=[Attachment.id])
-        )
-    attachments = await load_attachments(
-        session,
-        build_case_filter(case.caller),
-        Attachment.id == request.id,
-        Attachment.uploaded_by_id == case.caller.id,
-        Attachment.upload_sha256 == upload_sha256,
-    )
+        values = request.model_dump(exclude={"file"}) | asdict(upload)
+        values |= {
+            "upload_sha256": upload_sha256,
+            "uploaded_by_id": case.caller.id,
+            "uploaded_at": get_current_instant(),
+        }
+        await execute_core(session, INSERT_ATTACHMENT, values)
+    parameters = case.caller.parameters | {"id": request.id, "upload_sha256": upload_sha256}
+    result = await execute_core(session, build_upload_query(case.caller.placeholder), parameters)
+    attachments = validate_rows(AttachmentResponse, result)
     if not attachments:
         raise NoAccessError(f"attachmentId {request.id} belongs to another upload")
     return attachments[0]
