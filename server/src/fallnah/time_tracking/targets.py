@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.dates import get_current_date, get_current_instant, get_local_date
@@ -14,17 +14,19 @@ from fallnah.time_tracking.absences import publish_account_change
 from fallnah.time_tracking.rules import DatedTarget
 from fallnah.time_tracking.schemas import TargetRequest, TargetResponse
 
+TARGETS_QUERY = (
+    select(WorkTarget.__table__)
+    .where(WorkTarget.user_id == bindparam("user_id"))
+    .order_by(WorkTarget.valid_from.nulls_first())
+)
+
 
 async def load_targets(session: AsyncSession, member: User, timezone: str) -> list[TargetResponse]:
     """Return the targets in ascending precedence: an undated one yields to every dated one.
 
     The undated target gets the day of the first sign-in as valid_from once there is one.
     """
-    rows = await session.execute(
-        select(WorkTarget.__table__)
-        .where(WorkTarget.user_id == member.id)
-        .order_by(WorkTarget.valid_from.nulls_first())
-    )
+    rows = await session.execute(TARGETS_QUERY, {"user_id": member.id})
     targets = [TargetResponse.model_validate(row) for row in rows]
     if targets and targets[0].valid_from is None and member.first_signed_in_at:
         targets[0].valid_from = get_local_date(member.first_signed_in_at, timezone)

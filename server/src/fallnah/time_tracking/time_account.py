@@ -4,7 +4,7 @@ import datetime as dt
 from collections.abc import Iterable, Sequence
 
 from holidays import country_holidays
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.dates import (
@@ -36,6 +36,24 @@ from fallnah.time_tracking.schemas import (
 from fallnah.time_tracking.targets import list_dated_targets, load_targets
 from fallnah.time_tracking.work_sessions import load_work_sessions
 
+INACTIVE_PERIODS_QUERY = select(InactivePeriod.first_day, InactivePeriod.last_day).where(
+    InactivePeriod.user_id == bindparam("user_id")
+)
+WORKED_MINUTES_QUERY = (
+    select(WorkSession.date, func.sum(WorkSession.worked_minutes))
+    .where(WorkSession.user_id == bindparam("user_id"), ~WorkSession.removed)
+    .group_by(WorkSession.date)
+)
+CORRECTIONS_QUERY = (
+    select(WorkSession.date, SessionCorrection.__table__)
+    .join_from(SessionCorrection, WorkSession)
+    .where(
+        WorkSession.user_id == bindparam("user_id"),
+        WorkSession.date.between(bindparam("first_day"), bindparam("last_day")),
+    )
+    .order_by(SessionCorrection.corrected_at, SessionCorrection.id)
+)
+
 
 async def get_time_account(session: AsyncSession, member: User, month: str) -> TimeAccountResponse:
     organisation = await session.get_one(Organisation, member.org_id)
@@ -47,7 +65,7 @@ async def get_time_account(session: AsyncSession, member: User, month: str) -> T
     absences = await load_absences(session, Absence.user_id == member.id)
     balances = await load_day_balances(session, member, calendar, absences, today - ONE_DAY)
     month_sessions = await load_work_sessions(session, member.id, in_month)
-    corrections = await load_corrections_by_day(session, member, in_month)
+    corrections = await load_corrections_by_day(session, member, first_day, last_day)
 
     def build_day(day: dt.date) -> TimeAccountDay:
         sessions = [item for item in month_sessions if item.date == day]
@@ -98,11 +116,7 @@ def find_absence_kind(absences: Iterable[AbsenceResponse], day: dt.date) -> Abse
 async def load_calendar(
     session: AsyncSession, member: User, organisation: Organisation
 ) -> rules.WorkCalendar:
-    rows = await session.execute(
-        select(InactivePeriod.first_day, InactivePeriod.last_day).where(
-            InactivePeriod.user_id == member.id
-        )
-    )
+    rows = await session.execute(INACTIVE_PERIODS_QUERY, {"user_id": member.id})
     inactive_periods = [(row.first_day, row.last_day) for row in rows]
     if member.deactivated_at is not None:
         last_active_day = get_local_date(member.deactivated_at, organisation.timezone)
@@ -124,11 +138,7 @@ async def load_day_balances(
     """Return the balance of every day through last_day to which a target applies."""
     if not calendar.targets:
         return {}
-    rows = await session.execute(
-        select(WorkSession.date, func.sum(WorkSession.worked_minutes))
-        .where(WorkSession.user_id == member.id, ~WorkSession.removed)
-        .group_by(WorkSession.date)
-    )
+    rows = await session.execute(WORKED_MINUTES_QUERY, {"user_id": member.id})
     worked_minutes = dict(rows.all())
     first_day = min(target.valid_from for target in calendar.targets)
     absent_days = {
@@ -146,14 +156,10 @@ async def load_day_balances(
 
 
 async def load_corrections_by_day(
-    session: AsyncSession, member: User, condition: ColumnElement[bool]
+    session: AsyncSession, member: User, first_day: dt.date, last_day: dt.date
 ) -> dict[dt.date, list[CorrectionResponse]]:
-    rows = await session.execute(
-        select(WorkSession.date, SessionCorrection.__table__)
-        .join_from(SessionCorrection, WorkSession)
-        .where(WorkSession.user_id == member.id, condition)
-        .order_by(SessionCorrection.corrected_at, SessionCorrection.id)
-    )
+    parameters = {"user_id": member.id, "first_day": first_day, "last_day": last_day}
+    rows = await session.execute(CORRECTIONS_QUERY, parameters)
     corrections: dict[dt.date, list[CorrectionResponse]] = {}
     for row in rows:
         corrections.setdefault(row.date, []).append(CorrectionResponse.model_validate(row))
