@@ -91,7 +91,8 @@ async def validate_request(
         select(exists().where(WelfareOffice.id == office_id, WelfareOffice.org_id == caller.org_id))
     ):
         raise NoAccessError(f"no access to welfareOfficeId {office_id}")
-    await require_active_users(session, caller, added_member_ids)
+    if added_member_ids:
+        await require_active_users(session, caller, added_member_ids)
     validate_periods(request.approval_periods)
 
 
