@@ -1,10 +1,12 @@
 import datetime as dt
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import select, text
 from sqlalchemy.exc import DBAPIError
 
+from fallnah.access import log
 from fallnah.models.access_log import AccessLog
 from tests.entries.requests import (
     delete_entry,
@@ -150,3 +152,12 @@ async def test_history_of_a_moved_entry_logs_a_view_of_both_cases(
         select(AccessLog.case_id).filter_by(user_id=manager.id, action="view")
     )
     assert sorted(case_ids) == sorted([case.id, new_case.id])
+
+
+@pytest.mark.parametrize("path", ["/sync/snapshot", "/billing/2027-04/export"])
+async def test_encoded_body_is_not_sent_if_its_log_rows_fail(manager_client, path, monkeypatch):
+    monkeypatch.setattr(log, "execute_core", AsyncMock(side_effect=ConnectionResetError))
+
+    response = await manager_client.get(path, headers={"Accept-Encoding": "br"})
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
