@@ -6,20 +6,17 @@ Each row is a position. Only the first row of an invoice has its totals, so colu
 import csv
 import io
 import re
-from collections.abc import Mapping, Sequence
 from functools import partial
-from uuid import UUID
+from itertools import groupby
+from operator import itemgetter
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fallnah.access.caller import Caller
 from fallnah.access.log import log_access_and_encode
-from fallnah.billing.lines import BillingLine, load_billable_lines
+from fallnah.billing.export_rows import ExportRow, load_invoiced_rows, load_unbilled_rows
 from fallnah.billing.numbering import lock_billing
 from fallnah.billing.pdf import DOCUMENT_NAMES
-from fallnah.billing.queries import load_invoices, load_positions
-from fallnah.billing.schemas import BilledCase, InvoiceResponse, PositionResponse
-from fallnah.models.billing import Invoice
 from fallnah.pdf.formats import HELP_TYPE_NAMES, format_date, format_hundredths
 
 DOCUMENT_COLUMNS = ("Belegart", "Nummer", "Belegdatum", "Fällig am", "Status")
@@ -41,62 +38,53 @@ NUMBER_OR_DATE = re.compile(rf"(?=.*\d)([\de .,:/%€()+-]|{MONTH_PATTERN})+", r
 async def export_month(session: AsyncSession, caller: Caller, month: str) -> bytes:
     # Without the lock, hours that are invoiced between the queries would be in neither result.
     await lock_billing(session, caller.org_id)
-    invoices = await load_invoices(
-        session, caller, Invoice.month == month, Invoice.status != "draft"
-    )
-    positions_by_invoice = await load_positions(session, [invoice.id for invoice in invoices])
-    lines = await load_billable_lines(session, caller, month)
-    case_ids = {item.case_id for item in [*invoices, *lines]}
-    encode_body = partial(encode_csv, invoices, positions_by_invoice, lines)
+    invoiced_rows = await load_invoiced_rows(session, caller, month)
+    unbilled_rows = await load_unbilled_rows(session, caller, month)
+    case_ids = {row["case_id"] for row in invoiced_rows + unbilled_rows}
+    encode_body = partial(encode_csv, invoiced_rows, unbilled_rows)
     return await log_access_and_encode(session, caller, case_ids, "export", encode_body)
 
 
-def encode_csv(
-    invoices: Sequence[InvoiceResponse],
-    positions_by_invoice: Mapping[UUID, list[PositionResponse]],
-    lines: Sequence[BillingLine],
-) -> bytes:
+def encode_csv(invoiced_rows: list[ExportRow], unbilled_rows: list[ExportRow]) -> bytes:
     output = io.StringIO()
     writer = csv.writer(output, delimiter=";")
     writer.writerow([*DOCUMENT_COLUMNS, *CASE_COLUMNS, *POSITION_COLUMNS, *TOTAL_COLUMNS])
     empty_totals = [""] * len(TOTAL_COLUMNS)
-    for invoice in reversed(invoices):
-        for index, position in enumerate(positions_by_invoice[invoice.id]):
-            totals = format_totals(invoice) if index == 0 else empty_totals
-            writer.writerow(format_document(invoice) + format_position(invoice, position) + totals)
-    for line in lines:
-        document = ["Nicht abgerechnet", "", "", "", "Geprüft" if line.reviewed else "Ungeprüft"]
-        for position in line.positions:
-            writer.writerow(document + format_position(line, position) + empty_totals)
+    for _, invoice_rows in groupby(invoiced_rows, itemgetter("invoice_id")):
+        for index, row in enumerate(invoice_rows):
+            totals = format_totals(row) if index == 0 else empty_totals
+            writer.writerow(format_document(row) + format_position(row) + totals)
+    for row in unbilled_rows:
+        document = ["Nicht abgerechnet", "", "", "", "Geprüft" if row["reviewed"] else "Ungeprüft"]
+        writer.writerow(document + format_position(row) + empty_totals)
     return output.getvalue().encode("utf-8-sig")
 
 
-def format_document(invoice: InvoiceResponse) -> list[str]:
+def format_document(row: ExportRow) -> list[str]:
     return [
-        DOCUMENT_NAMES[invoice.kind],
-        str(invoice.number),
-        *(format_date(date) if date else "" for date in (invoice.issue_date, invoice.due_date)),
-        STATUS_NAMES[invoice.status],
+        DOCUMENT_NAMES[row["kind"]],
+        row["number"],
+        *(format_date(date) if date else "" for date in (row["issue_date"], row["due_date"])),
+        STATUS_NAMES[row["status"]],
     ]
 
 
-def format_position(case: BilledCase, position: PositionResponse) -> list[str]:
+def format_position(row: ExportRow) -> list[str]:
     return [
-        escape_text(case.case_name),
-        escape_text(case.client_ref),
-        HELP_TYPE_NAMES[case.help_type],
-        escape_text(case.welfare_office),
-        format_date(position.start_date),
-        format_date(position.end_date),
-        format_decimal(position.minutes * 100 // 60),
-        format_decimal(position.rate_cents),
-        format_decimal(position.amount_cents),
+        escape_text(row["case_name"]),
+        escape_text(row["client_ref"]),
+        HELP_TYPE_NAMES[row["help_type"]],
+        escape_text(row["welfare_office"]),
+        format_date(row["start_date"]),
+        format_date(row["end_date"]),
+        format_decimal(row["minutes"] * 100 // 60),
+        format_decimal(row["rate_cents"]),
+        format_decimal(row["amount_cents"]),
     ]
 
 
-def format_totals(invoice: InvoiceResponse) -> list[str]:
-    totals = (invoice.amount_cents, invoice.paid_cents, invoice.open_cents)
-    return [format_decimal(cents) for cents in totals]
+def format_totals(row: ExportRow) -> list[str]:
+    return [format_decimal(row[key]) for key in ("total_cents", "paid_cents", "open_cents")]
 
 
 def format_decimal(hundredths: int) -> str:

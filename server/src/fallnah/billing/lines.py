@@ -2,8 +2,9 @@
 
 import datetime as dt
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable
 from dataclasses import dataclass, field
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, bindparam, exists, func, select
@@ -84,6 +85,10 @@ class UnbilledHours:
     unsigned_minutes: int = 0
     outside_period_minutes: int = 0
 
+    @property
+    def fingerprint(self) -> str:
+        return str(self.hash_sum)
+
 
 async def get_billing_month(
     session: AsyncSession, caller: Caller, month: str
@@ -112,32 +117,8 @@ async def load_lines(
     case_filter = and_(build_case_filter(caller), *case_conditions)
     hours_by_case = await load_unbilled_hours(session, month, case_filter, is_unbilled)
     undocumented_counts = await count_undocumented_appointments(session, caller, month, case_filter)
-    return await build_lines(session, month, hours_by_case, undocumented_counts)
-
-
-async def load_billable_lines(
-    session: AsyncSession, caller: Caller, month: str
-) -> list[BillingLine]:
-    """Return the lines with positions.
-
-    They ignore appointments and invoiced entries, so their undocumented_appointment_count and
-    over_grant_minutes are incomplete.
-    """
-    entry_filter = and_(build_case_filter(caller), IS_UNBILLED)
-    hours_by_case = await load_unbilled_hours(session, month, entry_filter, IS_UNBILLED)
-    return [line for line in await build_lines(session, month, hours_by_case, {}) if line.positions]
-
-
-async def build_lines(
-    session: AsyncSession,
-    month: str,
-    hours_by_case: Mapping[UUID, UnbilledHours],
-    undocumented_counts: Mapping[UUID, int],
-) -> list[BillingLine]:
-    case_ids = [*hours_by_case.keys() | undocumented_counts.keys()]
-    rows = await session.execute(LINE_CASES_QUERY, {"month": month, "case_ids": case_ids})
     lines = []
-    for row in convert_to_dicts(rows):
+    for row in await load_line_cases(session, month, {*hours_by_case, *undocumented_counts}):
         hours = hours_by_case.get(row["case_id"]) or UnbilledHours()
         line = BillingLine(
             **row,
@@ -145,8 +126,8 @@ async def build_lines(
             month=month,
             minutes=sum(position.minutes for position in hours.positions),
             amount_cents=sum(position.amount_cents for position in hours.positions),
-            fingerprint=str(hours.hash_sum),
-            reviewed=row["reviewed_fingerprint"] == str(hours.hash_sum),
+            fingerprint=hours.fingerprint,
+            reviewed=row["reviewed_fingerprint"] == hours.fingerprint,
             undocumented_appointment_count=undocumented_counts.get(row["case_id"], 0),
             missing_details=rules.find_missing_details(
                 row["address"], row["tax_number"], row["iban"], row["office_address"]
@@ -154,6 +135,13 @@ async def build_lines(
         )
         lines.append(line)
     return lines
+
+
+async def load_line_cases(
+    session: AsyncSession, month: str, case_ids: Iterable[UUID]
+) -> list[dict[str, Any]]:
+    parameters = {"month": month, "case_ids": list(case_ids)}
+    return convert_to_dicts(await session.execute(LINE_CASES_QUERY, parameters))
 
 
 async def load_unbilled_hours(
