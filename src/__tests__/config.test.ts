@@ -1,3 +1,5 @@
+import { transformSync } from '@babel/core';
+
 import { resolveApiOrigin } from '../config';
 
 const METRO_URL = 'http://localhost:8081/index.bundle?platform=ios';
@@ -29,3 +31,9 @@ it.each([undefined, '', 'https://', 'http://localhost:8000'])(
     ).toThrow('FALLNAH_API_ORIGIN must start with https://');
   },
 );
+
+it('compiles no other environment variable into the app', () => {
+  const { code } = transformSync('process.env.PATH;', { filename: 'index.js' });
+
+  expect(code).toBe('process.env.PATH;');
+});
