@@ -16,11 +16,12 @@ from tests.billing.helpers import (
     review_and_create_invoice,
     update_by_id,
 )
-from tests.factories import fetch_all
+from tests.factories import create_organisation, create_user, fetch_all
 
 
 async def export_rows(client):
     response = await client.get(f"/billing/{MONTH}/export")
+    response.raise_for_status()
     return list(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig")), delimiter=";"))
 
 
@@ -86,6 +87,19 @@ async def test_export_is_logged(manager_client, case, entries):
     await export_rows(manager_client)
 
     assert await fetch_all(select(AccessLog.action).filter_by(case_id=case.id)) == ["export"]
+
+
+async def test_export_of_an_invoiced_case_is_logged(manager_client, case, invoice):
+    await export_rows(manager_client)
+
+    log_rows = await fetch_all(select(AccessLog.id).filter_by(case_id=case.id, action="export"))
+    assert len(log_rows) == 1
+
+
+async def test_export_omits_invoices_of_another_organisation(client_factory, invoice):
+    foreign_manager = await create_user(await create_organisation(), role="manager")
+
+    assert await export_rows(await client_factory(foreign_manager)) == []
 
 
 @pytest.mark.parametrize("client_ref", ["0041270000123456789", "51.3", "4/2026", "12E3", "MAI-26"])
