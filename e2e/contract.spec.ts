@@ -1,5 +1,6 @@
 // The Jest tests rely on the fake API. These scenarios hold it to the real server's behaviour.
 import { randomUUID } from 'node:crypto';
+import { NIL as NIL_UUID } from 'uuid';
 
 import { putAppointment } from '@/data/services/appointments';
 import { deleteEntry, fetchEntryPage, putEntry } from '@/data/services/entries';
@@ -173,6 +174,20 @@ for (const [backendName, createBackend] of Object.entries(BACKEND_FACTORIES)) {
       await backend.archiveCase(caseId);
 
       expect(await saveEntry()).toEqual(entry);
+    });
+
+    test('a repeated deletion on an archived case returns a tombstone', async () => {
+      await saveEntry();
+      await deleteEntry(worker.api, entryId, 1);
+      await backend.archiveCase(caseId);
+
+      expect(await deleteEntry(worker.api, entryId, 1)).toMatchObject({
+        caseId: NIL_UUID,
+        deleted: true,
+        id: entryId,
+        text: '',
+        version: 2,
+      });
     });
 
     test('an offline view is acknowledged after access was lost', async () => {

@@ -1,3 +1,5 @@
+import { NIL as NIL_UUID } from 'uuid';
+
 import type { Entry } from '@/domain/types';
 
 import { getCurrentDate, getCurrentInstant } from '@/domain/calendar';
@@ -70,6 +72,23 @@ function findReplayedRevision(
   );
 }
 
+function buildTombstone({ id, updatedAt, updatedById, version }: Entry) {
+  return buildEntry({
+    caseId: NIL_UUID,
+    date: '2000-01-01',
+    deleted: true,
+    durationMinutes: 0,
+    id,
+    place: null,
+    startTime: '00:00',
+    text: '',
+    updatedAt,
+    updatedById,
+    version,
+    workerId: NIL_UUID,
+  });
+}
+
 function saveEntry(request: FakeRequest) {
   const { version, ...content } = request.body;
   const [id] = request.pathIds;
@@ -96,8 +115,17 @@ function saveEntry(request: FakeRequest) {
 export const entryRoutes: Record<string, RouteHandler> = {
   'DELETE /entries/{id}'(request) {
     const entry = request.database.entries.get(request.pathIds[0]);
-    authorizeEdit(request, entry?.caseId);
-    return changeEntry(request, entry, Number(request.query.version), { deleted: true });
+    const baseVersion = Number(request.query.version);
+    try {
+      authorizeEdit(request, entry?.caseId);
+      return changeEntry(request, entry, baseVersion, { deleted: true });
+    } catch (error) {
+      const revision = findReplayedRevision(request, baseVersion, { deleted: true });
+      if (!revision) {
+        throw error;
+      }
+      return buildTombstone(revision);
+    }
   },
   'GET /cases/{id}/entries'(request) {
     const { database, pathIds, query, user } = request;

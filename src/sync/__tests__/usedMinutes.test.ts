@@ -1,3 +1,5 @@
+import { NIL as NIL_UUID } from 'uuid';
+
 import type { Snapshot } from '@/domain/types';
 
 import { calculateMonthUsage } from '@/domain/caseHours';
@@ -19,6 +21,20 @@ it('counts an entry that runs past the end of March entirely in March', () => {
 
   expect(calculateMonthUsage(caseFile, '2027-03-31').usedMinutes).toBe(90);
   expect(calculateMonthUsage(caseFile, '2027-04-01').usedMinutes).toBe(0);
+});
+
+it('subtracts the cached duration for a tombstone, which has no case and no duration', () => {
+  const entry = buildEntry({ date: '2027-01-11', durationMinutes: 45 });
+  const snapshot = {
+    appointments: [],
+    cases: [buildCase({ usedMinutesByMonth: { '2027-01': 75 } })],
+    entries: [entry],
+  } as Snapshot;
+  const tombstone = { ...entry, caseId: NIL_UUID, deleted: true, durationMinutes: 0, version: 2 };
+
+  const [caseFile] = mergeEntries(snapshot, [tombstone]).cases;
+
+  expect(caseFile.usedMinutesByMonth).toEqual({ '2027-01': 30 });
 });
 
 describe('used minutes with queued items', () => {
