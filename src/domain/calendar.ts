@@ -7,6 +7,7 @@ import { CachedZone, DAY_MS } from './cachedZone';
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 24 * 60;
+const TIMEZONE_BEFORE_UNLOCK = 'Europe/Berlin';
 
 declare module 'luxon' {
   interface TSSettings {
@@ -16,8 +17,8 @@ declare module 'luxon' {
 Settings.throwOnInvalid = true;
 // Keeps digits Latin on phones whose locale uses another numbering system.
 Settings.defaultLocale = 'en-US';
-// Applies until the first unlock, so that Intl loads the zone's rules while the prompt is open.
-Settings.defaultZone = 'Europe/Berlin';
+// Unlike the system's zone, a named one makes Intl load its rules while the unlock prompt is open.
+Settings.defaultZone = TIMEZONE_BEFORE_UNLOCK;
 
 export function setOrganisationTimezone(timezone: string): void {
   Settings.defaultZone = new CachedZone(timezone);

@@ -18,7 +18,7 @@ import { StackNavigator } from './StackNavigator';
 
 type Props = {
   caseLink: CaseLink;
-  /** Undefined until the first unlock after a cold start. Only Today's frame is mounted then. */
+  /** Undefined until the first unlock after a cold start. Today then has only header and week. */
   userSession: undefined | UserSession;
 };
 

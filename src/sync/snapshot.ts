@@ -41,7 +41,7 @@ export async function updateSnapshot(
   queryClient.setQueryData<TaggedSnapshot>(
     queryKey,
     (snapshot) => snapshot && { ...applyChange(snapshot), etag: undefined },
-    // The rest of the snapshot, including its range of appointments, is as old as before.
+    // The snapshot's range of appointments and its expiry still count from the last fetch.
     { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
   );
 }

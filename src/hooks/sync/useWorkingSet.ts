@@ -15,7 +15,7 @@ export function useSnapshotQuery(): UseQueryResult<Snapshot> {
   return useQuery(buildSnapshotQuery(useUserSession()));
 }
 
-/** The cached snapshot with the outbox applied. Available on every screen but the preloaded Today. */
+/** The cached snapshot with the outbox applied. Available inside the navigator once unlocked. */
 export function useWorkingSet(): WorkingSet {
   return useRequiredContext(WorkingSetContext, 'WorkingSetContext');
 }

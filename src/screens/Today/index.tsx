@@ -29,7 +29,7 @@ function useSelectedDate(today: string): [string, (date: string) => void] {
   return [selection.selectedOn === today ? selection.date : today, selectDate];
 }
 
-/** After a cold start, the header and the week mount without a working set, behind the unlock prompt. */
+/** After a cold start, header and week mount without a working set, before the first unlock. */
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

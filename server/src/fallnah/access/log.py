@@ -51,5 +51,6 @@ async def log_access_and_encode(
     try:
         await log_access(session, caller, case_ids, action)
     finally:
+        # A thread cannot be cancelled, so the task is awaited even if the insert fails.
         body = await encoding_task
     return body

@@ -13,7 +13,8 @@ from fallnah.database import execute_core
 from fallnah.models.billing import Invoice, InvoicePosition
 from fallnah.rows import convert_to_dicts
 
-# Has the fields of a PositionResponse, and its case's id, name, reference, help type and office.
+# Has the fields of PositionResponse and BilledCase, and either the invoice columns of
+# INVOICED_ROWS_QUERY or `reviewed`.
 ExportRow = dict[str, Any]
 
 INVOICED_ROWS_QUERY = (
@@ -47,12 +48,12 @@ async def load_invoiced_rows(session: AsyncSession, caller: Caller, month: str) 
 
 async def load_unbilled_rows(session: AsyncSession, caller: Caller, month: str) -> list[ExportRow]:
     """Return the positions of the month's lines, each with its line's `reviewed`."""
-    # Invoiced entries affect only over_grant_minutes, which is not exported.
-    entry_filter = build_case_filter(caller) & IS_UNBILLED
-    hours_by_case = await load_unbilled_hours(session, month, entry_filter, IS_UNBILLED)
+    # Without the invoiced entries, over_grant_minutes is too low. It is not exported.
+    scope_filter = build_case_filter(caller) & IS_UNBILLED
+    hours_by_case = await load_unbilled_hours(session, month, scope_filter, IS_UNBILLED)
     rows = []
     for case in await load_line_cases(session, month, hours_by_case):
         hours = hours_by_case[case["case_id"]]
-        case["reviewed"] = case["reviewed_fingerprint"] == hours.fingerprint
+        case["reviewed"] = hours.is_reviewed(case["reviewed_fingerprint"])
         rows += [case | vars(position) for position in hours.positions]
     return rows

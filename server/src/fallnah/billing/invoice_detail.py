@@ -23,6 +23,7 @@ from fallnah.models.billing import Invoice, InvoiceEmail, Payment
 from fallnah.models.organisations import WelfareOffice
 from fallnah.rows import convert_to_dicts, validate_rows
 
+# The name makes it a field of InvoiceDetailResponse.
 RELATED_INVOICE = aliased(Invoice, name="related_invoice")
 IS_RELATED = or_(
     RELATED_INVOICE.cancels_invoice_id == Invoice.id,
@@ -60,7 +61,7 @@ async def get_invoice_detail(
     return InvoiceDetailResponse(
         **row,
         missing_details=find_missing_draft_details(row),
-        email=row["InvoiceEmail"],
+        email=row[InvoiceEmail.__name__],
         positions=positions_by_invoice[invoice_id],
         payments=validate_rows(PaymentResponse, payments),
         can_send_email=settings.smtp_host is not None and is_sendable(invoice),

@@ -89,6 +89,9 @@ class UnbilledHours:
     def fingerprint(self) -> str:
         return str(self.hash_sum)
 
+    def is_reviewed(self, reviewed_fingerprint: str | None) -> bool:
+        return reviewed_fingerprint == self.fingerprint
+
 
 async def get_billing_month(
     session: AsyncSession, caller: Caller, month: str
@@ -127,7 +130,7 @@ async def load_lines(
             minutes=sum(position.minutes for position in hours.positions),
             amount_cents=sum(position.amount_cents for position in hours.positions),
             fingerprint=hours.fingerprint,
-            reviewed=row["reviewed_fingerprint"] == hours.fingerprint,
+            reviewed=hours.is_reviewed(row["reviewed_fingerprint"]),
             undocumented_appointment_count=undocumented_counts.get(row["case_id"], 0),
             missing_details=rules.find_missing_details(
                 row["address"], row["tax_number"], row["iban"], row["office_address"]
@@ -147,7 +150,7 @@ async def load_line_cases(
 async def load_unbilled_hours(
     session: AsyncSession,
     month: str,
-    entry_filter: ColumnElement[bool],
+    scope_filter: ColumnElement[bool],
     is_unbilled: ColumnElement[bool],
 ) -> dict[UUID, UnbilledHours]:
     first_day, last_day = get_month_bounds(month)
@@ -172,7 +175,7 @@ async def load_unbilled_hours(
         )
         .join_from(Entry, Case)
         .outerjoin(ApprovalPeriod, and_(IS_IN_PERIOD, overlaps_month))
-        .where(entry_filter, build_month_filter(month))
+        .where(scope_filter, build_month_filter(month))
         .group_by(Entry.case_id, ApprovalPeriod.id)
         .having(unbilled_minutes > 0)
         .order_by(ApprovalPeriod.start_date)

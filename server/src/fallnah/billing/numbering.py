@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fallnah.billing.rules import format_invoice_number
 from fallnah.models.billing import InvoiceCounter
 
-LOCK_QUERY = select(
+BILLING_LOCK_QUERY = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_name", type_=Text), 0))
 )
 
@@ -19,7 +19,7 @@ async def lock_billing(session: AsyncSession, org_id: UUID) -> None:
 
     Take it before any row lock and before reading the issue date, so that dates follow numbers.
     """
-    await session.execute(LOCK_QUERY, {"lock_name": f"billing/{org_id}"})
+    await session.execute(BILLING_LOCK_QUERY, {"lock_name": f"billing/{org_id}"})
 
 
 async def allocate_numbers(

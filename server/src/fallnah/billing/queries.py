@@ -97,7 +97,7 @@ INVOICES_QUERY = (
     .order_by(*(column.desc() for column in SORT_COLUMNS))
 )
 CASE_ID_QUERY = select(Invoice.case_id).where(HAS_REQUESTED_ID, IN_ORGANISATION)
-LOCK_QUERY = (
+INVOICE_LOCK_QUERY = (
     select(Invoice)
     .where(HAS_REQUESTED_ID, Invoice.case_id == bindparam("case_id"))
     .with_for_update(key_share=True)
@@ -121,7 +121,9 @@ async def authorize_invoice(
 
 async def lock_invoice(session: AsyncSession, case: AuthorizedCase, invoice_id: UUID) -> Invoice:
     """Take the row lock that serialises the payments, the cancellation and the email."""
-    invoice = await session.scalar(LOCK_QUERY, {"invoice_id": invoice_id, "case_id": case.id})
+    invoice = await session.scalar(
+        INVOICE_LOCK_QUERY, {"invoice_id": invoice_id, "case_id": case.id}
+    )
     if invoice is None:
         raise NoAccessError(f"no access to invoiceId {invoice_id}")
     return invoice

@@ -115,7 +115,7 @@ async def acknowledge_deletion(
 
 
 async def load_unauthorized_entry(session: AsyncSession, entry_id: UUID) -> EntryResponse | None:
-    """Load the entry without an access check, to compare it with a request. Never return it."""
+    """Load the entry without an access check. The result must not be included in a response."""
     result = await session.execute(select(*ENTRY_RESPONSE_COLUMNS).where(Entry.id == entry_id))
     return next(iter(validate_rows(EntryResponse, result)), None)
 

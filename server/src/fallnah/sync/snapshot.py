@@ -53,7 +53,7 @@ async def build_snapshot(session: AsyncSession, caller: Caller) -> SnapshotRespo
 
 @cache
 def build_recent_entries_query(caller: CallerPlaceholder) -> Select[*tuple[Any, ...]]:
-    # Unlike IN, an array lets PostgreSQL use an index for each side of the OR below.
+    # Unlike IN, an array lets PostgreSQL use an index for each condition of is_delivered.
     member_case_ids = func.array(
         select(Case.id).where(build_membership_filter(caller)).correlate(None).scalar_subquery()
     )

@@ -41,6 +41,7 @@ async def save_work_session(
     work, breaks = parse_times(request)
     await require_no_overlap(session, work_session_id, request)
     if work_session is None:
+        # Setting corrected in the INSERT saves the UPDATE of record_correction.
         work_session = WorkSession(id=work_session_id, user_id=member.id, corrected=True)
         set_session_times(work_session, work, breaks, caller.timezone)
         session.add(work_session)
