@@ -18,7 +18,9 @@ export const ENTRY_PAGES_FILTER: QueryFilters = {
 /** Replaces the copy of serverEntry in entries, or removes it if it was deleted or moved. */
 function replaceEntry(entries: Entry[], serverEntry: Entry): Entry[] {
   return entries.flatMap((entry) => {
-    if (entry.id !== serverEntry.id) {
+    // The tombstone of a replayed deletion can be older than a restoration.
+    const isRestored = serverEntry.deleted && entry.version > serverEntry.version;
+    if (entry.id !== serverEntry.id || isRestored) {
       return [entry];
     }
     return serverEntry.deleted || serverEntry.caseId !== entry.caseId ? [] : [serverEntry];
